@@ -1,0 +1,22 @@
+import { createContext, useContext, type ReactNode } from 'react';
+
+import type { Adapters } from './types';
+
+const AdaptersContext = createContext<Adapters | null>(null);
+
+interface AdaptersProviderProps {
+  adapters: Adapters;
+  children: ReactNode;
+}
+
+export function AdaptersProvider({ adapters, children }: AdaptersProviderProps) {
+  return <AdaptersContext value={adapters}>{children}</AdaptersContext>;
+}
+
+export function useAdapters(): Adapters {
+  const adapters = useContext(AdaptersContext);
+  if (!adapters) {
+    throw new Error('useAdapters was called outside an AdaptersProvider');
+  }
+  return adapters;
+}
