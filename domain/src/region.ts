@@ -4,6 +4,8 @@ export const region = {
   currencySymbol: '₹',
   locale: 'en-IN',
   timeZone: 'Asia/Kolkata',
+  /** The zone has no daylight saving, and Hermes cannot resolve zone names without polyfills. */
+  utcOffsetMinutes: 330,
   phoneCountry: 'IN',
   emergencyNumber: '112',
   /** Where a map opens while the phone's location is unknown. */
