@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parseInput } from './errors';
 import { createCodeSchema, identifierSchema, idSchema } from './fields';
 import { coordinatesSchema } from './geography';
 import { limits } from './limits';
@@ -35,4 +36,13 @@ export interface CallableOutputs {
   searchAddress: { places: PlaceResult[] };
   routeDistance: RouteEstimate;
   runCommand: unknown;
+}
+
+/** Throws `invalidInput`, with a message for each field, unless `input` fits the callable's schema. */
+export function parseCallableInput<Name extends CallableName>(
+  name: Name,
+  input: unknown,
+): ParsedCallableInput<Name> {
+  const schemas: { [Key in CallableName]: z.ZodType<ParsedCallableInput<Key>> } = callableSchemas;
+  return parseInput(schemas[name], input);
 }

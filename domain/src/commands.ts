@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { operatorCancellationCauses, riderCancellationCauses } from './cancellation';
+import { parseInput } from './errors';
 import {
   amountSchema,
   createCodeSchema,
@@ -133,3 +134,12 @@ export type CommandOutput<Name extends CommandName> = Name extends keyof Command
 
 export const isCommandName = (name: string): name is CommandName =>
   Object.keys(commandSchemas).includes(name);
+
+/** Throws `invalidInput`, with a message for each field, unless `input` fits the command's schema. */
+export function parseCommandInput<Name extends CommandName>(
+  commandName: Name,
+  input: unknown,
+): ParsedCommandInput<Name> {
+  const schemas: { [Key in CommandName]: z.ZodType<ParsedCommandInput<Key>> } = commandSchemas;
+  return parseInput(schemas[commandName], input);
+}

@@ -98,10 +98,7 @@ export function assertNoFieldErrors(fieldErrors: FieldErrors): void {
 }
 
 /** Returns the parsed input, or throws `invalidInput` with a message for each field. */
-export function parseInput<Schema extends z.ZodType>(
-  schema: Schema,
-  input: unknown,
-): z.output<Schema> {
+export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
   const result = schema.safeParse(input);
   if (!result.success) throw createInvalidInputError(toFieldErrors(result.error));
   return result.data;
