@@ -1,0 +1,64 @@
+import {
+  CommandError,
+  estimateDurationMinutes,
+  getDistanceKm,
+  type Coordinates,
+  type RouteEstimate,
+} from '@farelane/domain';
+
+import { filterNearby } from './boundingBoxes';
+import { findMinimum } from './findMinimum';
+import { findShortestPathKm } from './findShortestPath';
+import { findIsland, isSeparatedBySea } from './islands';
+import { loadRoadGraph, type RoadNode } from './placeData';
+
+/** Road kilometres per kilometre of graph path; `docs/places.md` describes the fit. */
+const ROAD_NETWORK_FACTOR = 1.16;
+const STRAIGHT_LINE_FACTOR = 1.26;
+/** Streets wind more than highways, so the first 30 km of a trip count 15% extra. */
+const STREET_DISTANCE_KM = 30;
+const STREET_DETOUR_RATIO = 0.15;
+const MAX_NODE_DISTANCE_KM = 80;
+
+function findNearestNode(point: Coordinates): RoadNode | null {
+  return findMinimum(filterNearby(loadRoadGraph(), point, MAX_NODE_DISTANCE_KM), (node) =>
+    getDistanceKm(point, node),
+  );
+}
+
+/**
+ * What sea, foreign land and climbs add to the straight line between the towns nearest to each
+ * end. Null where the graph does not cover both ends.
+ */
+function findDetourKm(pickup: Coordinates, dropoff: Coordinates): number | null {
+  if (findIsland(pickup)) return null;
+  const start = findNearestNode(pickup);
+  const goal = findNearestNode(dropoff);
+  if (!start || !goal) return null;
+  const pathKm = findShortestPathKm(loadRoadGraph(), start, goal);
+  return pathKm === null ? null : pathKm - getDistanceKm(start, goal);
+}
+
+/** @throws CommandError `noRoadConnection` when the sea separates the two points. */
+export function estimateRoute(pickup: Coordinates, dropoff: Coordinates): RouteEstimate {
+  if (isSeparatedBySea(pickup, dropoff)) {
+    throw new CommandError(
+      'noRoadConnection',
+      `No road connects pickup on ${findIsland(pickup)?.name ?? 'the mainland'} ` +
+        `and dropoff on ${findIsland(dropoff)?.name ?? 'the mainland'}`,
+    );
+  }
+  const straightKm = getDistanceKm(pickup, dropoff);
+  const detourKm = findDetourKm(pickup, dropoff);
+  const roadKm =
+    detourKm === null
+      ? straightKm * STRAIGHT_LINE_FACTOR
+      : (straightKm + detourKm) * ROAD_NETWORK_FACTOR +
+        Math.min(straightKm, STREET_DISTANCE_KM) * STREET_DETOUR_RATIO;
+  const distanceKm = Math.round(roadKm * 10) / 10;
+  return {
+    distanceKm,
+    durationMinutes: estimateDurationMinutes(distanceKm),
+    estimationMethod: detourKm === null ? 'straightLine' : 'roadNetwork',
+  };
+}
