@@ -1,0 +1,41 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { welcomeSvg } from '../../../assets/drawings/welcome';
+import { sizes, spacing } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { Drawing } from './Drawing';
+import { Logo } from './Logo';
+
+const FORM_HEIGHT = 390;
+const MIN_HEIGHT = 270;
+const ASPECT_RATIO = 390 / 420;
+
+/** The brand artwork with the wordmark, for the `hero` slot of `Screen`. */
+export function WelcomeIllustration() {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width, height: windowHeight } = useWindowDimensions();
+  const drawingHeight = width / ASPECT_RATIO;
+  const height = Math.min(
+    drawingHeight + insets.top,
+    Math.max(MIN_HEIGHT, windowHeight - FORM_HEIGHT),
+  );
+  return (
+    <View style={[styles.container, { height }]}>
+      <Drawing svg={welcomeSvg} width={width} height={drawingHeight} />
+      <Row gap="sm" style={[styles.wordmark, { top: insets.top + spacing.lg }]}>
+        <Logo variant="mark" />
+        <Text variant="title" color="onBrand" allowFontScaling={false}>
+          Farelane
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  container: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.brand },
+  wordmark: { position: 'absolute', left: sizes.gutter },
+}));

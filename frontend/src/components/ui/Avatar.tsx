@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+import { radii, sizes } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+import { getInitials } from './getInitials';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface AvatarProps {
+  name: string | null;
+  size?: number;
+}
+
+export function Avatar({ name, size = sizes.touchTarget }: AvatarProps) {
+  const styles = useStyles();
+  const initials = getInitials(name ?? '');
+  return (
+    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+      {initials ? (
+        <Text
+          variant="section"
+          color="primary"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.36, lineHeight: size * 0.6 }}
+        >
+          {initials}
+        </Text>
+      ) : (
+        <Icon name="person-outline" size={size * 0.46} color="primary" />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  circle: {
+    borderRadius: radii.full,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryTint,
+  },
+}));

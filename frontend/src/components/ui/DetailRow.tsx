@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import type { ColorRole } from '../../constants/theme';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorRole;
+  /** Emphasises the total of a list of amounts. */
+  isTotal?: boolean;
+}
+
+export function DetailRow({ label, value, valueColor, isTotal = false }: DetailRowProps) {
+  return (
+    <Row align="baseline" justify="space-between" accessible>
+      <Text
+        variant={isTotal ? 'bodyStrong' : 'body'}
+        color={isTotal ? 'text' : 'secondaryText'}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      <Text
+        variant={isTotal ? 'section' : 'bodyStrong'}
+        color={valueColor}
+        align="right"
+        isFlexible
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ label: { maxWidth: '60%' } });

@@ -1,0 +1,50 @@
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { sizes, spacing } from '../../constants/theme';
+
+interface SheetScrollViewProps {
+  onContentLayout: (event: LayoutChangeEvent) => void;
+  children: ReactNode;
+}
+
+/** The scrolling body of a sheet. Keeps the focused input visible when the keyboard shrinks it. */
+export function SheetScrollView({ onContentLayout, children }: SheetScrollViewProps) {
+  const scrollRef = useRef<BottomSheetScrollViewMethods>(null);
+  const contentRef = useRef<View>(null);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+
+  function scrollToFocusedInput(event: LayoutChangeEvent) {
+    if (!isKeyboardVisible || !contentRef.current) return;
+    const viewportHeight = event.nativeEvent.layout.height;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_left, top, _width, height) => {
+        const y = Math.max(0, top + height + sizes.touchTarget - viewportHeight);
+        scrollRef.current?.scrollTo({ y, animated: false });
+      },
+    );
+  }
+
+  return (
+    <BottomSheetScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      onLayout={scrollToFocusedInput}
+    >
+      <View ref={contentRef} onLayout={onContentLayout} style={styles.content}>
+        {children}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: sizes.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+});

@@ -1,0 +1,26 @@
+import type { BottomSheetProps } from '@gorhom/bottom-sheet';
+import { radii, spacing } from '../../constants/theme';
+import { createStyles } from '../../hooks/useTheme';
+
+export const SHEET_HANDLE_HEIGHT = 20;
+
+/** The props that the map sheet and the modal sheet share. */
+export function useSheetAppearance() {
+  const styles = useStyles();
+  return {
+    // An accessible sheet would hide its children from VoiceOver.
+    accessible: false,
+    accessibilityRole: null,
+    accessibilityLabel: null,
+    enableDynamicSizing: false,
+    backgroundStyle: styles.background,
+    handleStyle: styles.handle,
+    handleIndicatorStyle: styles.indicator,
+  } satisfies Partial<BottomSheetProps>;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  background: { borderRadius: radii.card, backgroundColor: colors.surface },
+  handle: { height: SHEET_HANDLE_HEIGHT, padding: spacing.sm },
+  indicator: { width: 36, height: 4, backgroundColor: colors.border },
+}));
