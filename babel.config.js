@@ -1,2 +1,5 @@
-// Read by Jest only. Each Expo project uses Expo's default, which is the same preset.
-module.exports = { presets: ['babel-preset-expo'] };
+// Read by Jest only; the Expo projects use Expo's default. Jest runs CommonJS, without `import()`.
+module.exports = {
+  presets: ['babel-preset-expo'],
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};

@@ -24,6 +24,9 @@ function getEsbuildOptions({ entryPoint, outputDirectory }: FunctionsBuildOption
     platform: 'node',
     target: 'node20',
     external: [...EXTERNAL_PACKAGES],
+    // The address data stays in files of its own, so a function that needs none parses none.
+    loader: { '.generated.json': 'copy' },
+    assetNames: '[name]',
     sourcemap: true,
     logLevel: 'warning',
   };

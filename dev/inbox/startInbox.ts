@@ -8,7 +8,7 @@ import type { Lifecycle } from '../runner/lifecycle';
 import { listenOnPort, startHttpServer } from '../runner/ports';
 import { renderInboxPage, type InboxMessage } from './inboxPage';
 
-function createSmtpServer(messages: InboxMessage[]): SMTPServer {
+function createSmtpServer(receiveMessage: (message: InboxMessage) => void): SMTPServer {
   return new SMTPServer({
     // smtp-server's default certificate has expired, and this server listens on loopback only.
     disabledCommands: ['STARTTLS', 'AUTH'],
@@ -16,7 +16,7 @@ function createSmtpServer(messages: InboxMessage[]): SMTPServer {
     closeTimeout: 100,
     onData(stream, { envelope }, callback) {
       simpleParser(stream).then(({ text = '' }) => {
-        messages.unshift(...envelope.rcptTo.map(({ address }) => ({ to: address, text })));
+        for (const { address } of envelope.rcptTo) receiveMessage({ to: address, text });
         callback();
       }, callback);
     },
@@ -28,10 +28,14 @@ export async function startInbox(
   lifecycle: Lifecycle,
   httpPort: number,
   host: string,
+  onMessage?: (message: InboxMessage) => void,
 ): Promise<{ smtpUrl: string; httpPort: number }> {
   const messages: InboxMessage[] = [];
 
-  const smtpServer = createSmtpServer(messages);
+  const smtpServer = createSmtpServer((message) => {
+    messages.unshift(message);
+    onMessage?.(message);
+  });
   smtpServer.on('error', (error) => console.error(`[inbox] ${error.message}`));
   lifecycle.onStop(() => new Promise<void>((resolve) => smtpServer.close(resolve)));
   const smtpPort = await listenOnPort(smtpServer.server, 0, LOOPBACK_HOST);

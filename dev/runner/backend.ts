@@ -1,9 +1,12 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { FUNCTIONS_REGION } from '@farelane/domain';
+
 import { buildFunctions, watchFunctions } from '../../backend/scripts/buildFunctions';
+import type { InboxMessage } from '../inbox/inboxPage';
 import { startInbox } from '../inbox/startInbox';
-import { FUNCTIONS_REGION, LOOPBACK_HOST, PROJECT_ID, ROOT_DIRECTORY } from './constants';
+import { LOOPBACK_HOST, PROJECT_ID, ROOT_DIRECTORY } from './constants';
 import { getFunctionsDirectory } from './emulatorConfig';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { getFunctionsSettings } from './functionsSettings';
@@ -13,6 +16,7 @@ import { startShareProxy } from './shareProxy';
 
 export interface BackendOptions extends Omit<EmulatorOptions, 'emulatorNames'> {
   rebuildOnChange: boolean;
+  onMessage?: (message: InboxMessage) => void;
 }
 
 export function getFunctionsUrl(ports: BackendPorts): string {
@@ -37,10 +41,10 @@ async function writeDotenvFile(filePath: string, variables: Record<string, strin
 /** Starts the three emulators with the development entry, the inbox and the share page. */
 export async function startBackend(
   lifecycle: Lifecycle,
-  { rebuildOnChange, ...emulatorOptions }: BackendOptions,
+  { rebuildOnChange, onMessage, ...emulatorOptions }: BackendOptions,
 ): Promise<{ exitCode: Promise<number> }> {
   const { runDirectory, host, ports } = emulatorOptions;
-  const { smtpUrl } = await startInbox(lifecycle, ports.inbox, host);
+  const { smtpUrl } = await startInbox(lifecycle, ports.inbox, host, onMessage);
   await startShareProxy(lifecycle, getFunctionsUrl(ports), ports.share, host);
 
   const outputDirectory = getFunctionsDirectory(runDirectory);

@@ -1,0 +1,103 @@
+// `npm run dev`, `npm run dev:lan` and `npm run dev:backend`.
+import { mkdir } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { findSignInCode, type InboxMessage } from './inbox/inboxPage';
+import { getAdminEnvironment, getFunctionsUrl, startBackend } from './runner/backend';
+import { LOOPBACK_HOST, ROOT_DIRECTORY } from './runner/constants';
+import { startDeadlineTimer } from './runner/deadlineTimer';
+import { createRunDirectory } from './runner/emulators';
+import { getAppEnvironment, startExpo } from './runner/expo';
+import { getLanAddress } from './runner/lanAddress';
+import { runScript, SetupError, type Lifecycle } from './runner/lifecycle';
+import { assertPortsFree, DEV_APP_PORTS, DEV_BACKEND_PORTS as ports } from './runner/ports';
+import { assertEmulatorPrerequisites } from './runner/prerequisites';
+import { printSection, printTestCards, printTestLogins } from './runner/summary';
+
+const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.dev-data');
+
+function parseFlags() {
+  const flag = { type: 'boolean', default: false } as const;
+  return parseArgs({ options: { lan: flag, 'backend-only': flag, 'no-simulation': flag } }).values;
+}
+
+function printSignInCode({ to, text }: InboxMessage): void {
+  console.log(`[inbox] ${to}: ${findSignInCode(text) ?? text}`);
+}
+
+async function rejectOnExit(processName: string, exitCode: Promise<number>): Promise<never> {
+  throw new SetupError(`${processName} exited with code ${await exitCode}.`);
+}
+
+function startMetro(
+  lifecycle: Lifecycle,
+  projectName: 'phone' | 'preview',
+  publicHost: string,
+  cliArguments: string[],
+): Promise<never> {
+  const command = {
+    projectDirectory: path.join(ROOT_DIRECTORY, 'dev', projectName),
+    cliArguments: ['start', ...cliArguments],
+    environment: {
+      ...getAppEnvironment(publicHost, ports),
+      REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
+    },
+  };
+  const exitCode = startExpo(lifecycle, command, (line) => {
+    if (line.trim()) console.log(`[${projectName}] ${line}`);
+  });
+  return rejectOnExit(`Metro for dev/${projectName}`, exitCode);
+}
+
+runScript(async (lifecycle) => {
+  const flags = parseFlags();
+  const hasApp = !flags['backend-only'];
+  const host = flags.lan ? '0.0.0.0' : LOOPBACK_HOST;
+  const publicHost = flags.lan ? getLanAddress() : LOOPBACK_HOST;
+  const getUrl = (port: number) => `http://${publicHost}:${port}`;
+
+  assertEmulatorPrerequisites();
+  await assertPortsFree(hasApp ? { ...ports, ...DEV_APP_PORTS } : ports, host);
+  Object.assign(process.env, getAdminEnvironment(ports));
+
+  console.log('Starting the Firebase emulators...');
+  if (hasApp) await mkdir(DATA_DIRECTORY, { recursive: true });
+  const backend = await startBackend(lifecycle, {
+    runDirectory: await createRunDirectory(lifecycle),
+    host,
+    ports,
+    dataDirectory: hasApp ? DATA_DIRECTORY : undefined,
+    rebuildOnChange: true,
+    onMessage: printSignInCode,
+  });
+  lifecycle.onStop(() => console.log('\nStopping...'));
+  startDeadlineTimer(lifecycle, getFunctionsUrl(ports));
+  const exits = [rejectOnExit('The Firebase CLI', backend.exitCode)];
+
+  if (hasApp) {
+    const networkFlag = flags.lan ? '--lan' : '--localhost';
+    exits.push(
+      startMetro(lifecycle, 'phone', publicHost, [networkFlag, `--port=${DEV_APP_PORTS.metro}`]),
+      startMetro(lifecycle, 'preview', publicHost, [
+        networkFlag,
+        `--port=${DEV_APP_PORTS.preview}`,
+      ]),
+    );
+    printSection('App', [
+      ['Browser preview', getUrl(DEV_APP_PORTS.preview)],
+      ['Metro, for a phone', getUrl(DEV_APP_PORTS.metro)],
+    ]);
+    printTestLogins();
+  }
+  printTestCards();
+  printSection('Backend', [
+    ['Inbox', getUrl(ports.inbox)],
+    ['Share page', `${getUrl(ports.share)}/share/{shareToken}`],
+    ['Auth', getUrl(ports.auth)],
+    ['Firestore', getUrl(ports.firestore)],
+    ['Functions', getUrl(ports.functions)],
+  ]);
+  console.log('\nFarelane is running. Ctrl-C stops everything.\n');
+  await Promise.race(exits);
+});
