@@ -1,0 +1,21 @@
+import { openTestBackend, type TestBackend } from './openTestBackend';
+
+export type { TestBackend } from './openTestBackend';
+export type { TestUser } from './testUsers';
+
+const openBackends: TestBackend[] = [];
+
+// The logger binds the console when it loads, so a spy on the console would miss it.
+beforeAll(() => {
+  const logger = jest.requireActual('firebase-functions/logger');
+  for (const level of ['info', 'warn', 'error']) jest.spyOn(logger, level).mockImplementation();
+});
+
+afterAll(() => Promise.all(openBackends.map((backend) => backend.close())));
+
+/** An empty, isolated backend that logs nothing and closes after the test file's last test. */
+export function createTestBackend(): TestBackend {
+  const backend = openTestBackend();
+  openBackends.push(backend);
+  return backend;
+}
