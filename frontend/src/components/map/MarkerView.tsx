@@ -5,7 +5,7 @@ import { radii, spacing, typography } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import type { Point } from './viewport';
 
-const PILL_HEIGHT = 28;
+export const PILL_HEIGHT = 28;
 const DOT_SIZE = 20;
 
 const symbolSizes: Record<MapMarkerKind, number> = {
