@@ -5,12 +5,13 @@ import { parseArgs } from 'node:util';
 
 import { findSignInCode, type InboxMessage } from './inbox/inboxPage';
 import { getAdminEnvironment, getFunctionsUrl, startBackend } from './runner/backend';
+import { waitForExit } from './runner/childProcess';
 import { LOOPBACK_HOST, ROOT_DIRECTORY } from './runner/constants';
 import { startDeadlineTimer } from './runner/deadlineTimer';
 import { createRunDirectory } from './runner/emulators';
-import { getAppEnvironment, startExpo } from './runner/expo';
 import { getLanAddress } from './runner/lanAddress';
-import { runScript, SetupError, type Lifecycle } from './runner/lifecycle';
+import { runScript } from './runner/lifecycle';
+import { startMetroServers } from './runner/metro';
 import { assertPortsFree, DEV_APP_PORTS, DEV_BACKEND_PORTS as ports } from './runner/ports';
 import { assertEmulatorPrerequisites } from './runner/prerequisites';
 import { printSection, printTestCards, printTestLogins } from './runner/summary';
@@ -24,30 +25,6 @@ function parseFlags() {
 
 function printSignInCode({ to, text }: InboxMessage): void {
   console.log(`[inbox] ${to}: ${findSignInCode(text) ?? text}`);
-}
-
-async function rejectOnExit(processName: string, exitCode: Promise<number>): Promise<never> {
-  throw new SetupError(`${processName} exited with code ${await exitCode}.`);
-}
-
-function startMetro(
-  lifecycle: Lifecycle,
-  projectName: 'phone' | 'preview',
-  publicHost: string,
-  cliArguments: string[],
-): Promise<never> {
-  const command = {
-    projectDirectory: path.join(ROOT_DIRECTORY, 'dev', projectName),
-    cliArguments: ['start', ...cliArguments],
-    environment: {
-      ...getAppEnvironment(publicHost, ports),
-      REACT_NATIVE_PACKAGER_HOSTNAME: publicHost,
-    },
-  };
-  const exitCode = startExpo(lifecycle, command, (line) => {
-    if (line.trim()) console.log(`[${projectName}] ${line}`);
-  });
-  return rejectOnExit(`Metro for dev/${projectName}`, exitCode);
 }
 
 runScript(async (lifecycle) => {
@@ -73,17 +50,10 @@ runScript(async (lifecycle) => {
   });
   lifecycle.onStop(() => console.log('\nStopping...'));
   startDeadlineTimer(lifecycle, getFunctionsUrl(ports));
-  const exits = [rejectOnExit('The Firebase CLI', backend.exitCode)];
+  const exits = [waitForExit('The Firebase CLI', backend.exitCode)];
 
   if (hasApp) {
-    const networkFlag = flags.lan ? '--lan' : '--localhost';
-    exits.push(
-      startMetro(lifecycle, 'phone', publicHost, [networkFlag, `--port=${DEV_APP_PORTS.metro}`]),
-      startMetro(lifecycle, 'preview', publicHost, [
-        networkFlag,
-        `--port=${DEV_APP_PORTS.preview}`,
-      ]),
-    );
+    exits.push(...startMetroServers(lifecycle, publicHost, flags.lan));
     printSection('App', [
       ['Browser preview', getUrl(DEV_APP_PORTS.preview)],
       ['Metro, for a phone', getUrl(DEV_APP_PORTS.metro)],

@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
 import { createInterface } from 'node:readline';
 
-import type { Lifecycle } from './lifecycle';
+import { SetupError, type Lifecycle } from './lifecycle';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
@@ -35,4 +35,10 @@ export function forEachOutputLine(child: ChildProcess, handleLine: (line: string
   for (const input of [child.stdout, child.stderr]) {
     if (input) createInterface({ input }).on('line', handleLine);
   }
+}
+
+/** Resolves when a long-running process exits cleanly, and rejects when it fails. */
+export async function waitForExit(processName: string, exitCode: Promise<number>): Promise<void> {
+  const code = await exitCode;
+  if (code !== 0) throw new SetupError(`${processName} exited with code ${code}.`);
 }

@@ -7,6 +7,13 @@ import type { BackendPorts } from './ports';
 
 const EXPO_CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/expo/bin/cli');
 
+const OFFLINE_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  // Without it the development server downloads the DevTools app and announces itself over mDNS.
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
+
 interface ExpoCommand {
   projectDirectory: string;
   cliArguments: string[];
@@ -36,7 +43,7 @@ export function startExpo(
     [EXPO_CLI_PATH, ...cliArguments],
     {
       cwd: projectDirectory,
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...environment },
+      env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
       stdio: handleLine ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     },
   );

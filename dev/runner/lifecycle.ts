@@ -10,7 +10,7 @@ export interface Lifecycle {
   stop(): Promise<void>;
 }
 
-function createLifecycle(): Lifecycle {
+export function createLifecycle(): Lifecycle {
   const cleanups: Cleanup[] = [];
   let stopPromise: Promise<void> | undefined;
 
