@@ -10,6 +10,7 @@ export const errorCodeByReason = {
   forbidden: 'permission-denied',
   notFound: 'not-found',
   contention: 'aborted',
+  unexpected: 'internal',
 
   resendTooSoon: 'resource-exhausted',
   tooManyCodeRequests: 'resource-exhausted',

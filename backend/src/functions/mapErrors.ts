@@ -19,5 +19,5 @@ export function toHttpsError(error: unknown, operation: string): HttpsError {
     operation,
     stack: error instanceof Error ? error.stack : String(error),
   });
-  return new HttpsError('internal', `${operation} failed`);
+  return new HttpsError('internal', `${operation} failed`, { reason: 'unexpected' });
 }
