@@ -19,14 +19,11 @@ async function buildPlaceData(): Promise<void> {
   const towns = replaceSettlements(readGeoNamesSettlements(), curatedTowns);
   const placesInCities = [...(await readAirports(towns)), ...readPlacesInCities(towns)];
   const localities = placesInCities.filter(({ placeType }) => placeType === 'locality');
-  const pointsOfInterest = placesInCities.filter(({ placeType }) => placeType !== 'locality');
+  const otherPlaces = placesInCities.filter(({ placeType }) => placeType !== 'locality');
   const settlements = classifySettlements(replaceSettlements(towns, localities));
 
-  const { places, placeTerms } = buildSearchData(
-    [...settlements, ...pointsOfInterest],
-    curatedTowns,
-  );
-  const roadGraph = buildRoadGraph(towns);
+  const { places, placeTerms } = buildSearchData([...settlements, ...otherPlaces], curatedTowns);
+  const roadGraph = buildRoadGraph(settlements);
 
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   writeGeneratedFile('places', places);

@@ -30,15 +30,20 @@ function getImportance({ population, minImportance }: SourcePlace): number {
 function getRadiusKm(place: SourcePlace): number {
   if (place.placeType === 'locality') return LOCALITY_RADIUS_KM;
   const isSettlement = place.placeType === 'city' || place.placeType === 'town';
-  return isSettlement ? getSettlementRadiusKm(place) : 0;
+  return isSettlement && !place.isRegion ? getSettlementRadiusKm(place) : 0;
+}
+
+function getSecondaryLabel({ label, area, state, placeType }: SourcePlace): string {
+  const isAreaInformative = placeType !== 'city' && ![label, state, ''].includes(area);
+  if (isAreaInformative) return `${area}, ${state}`;
+  return label === state ? 'India' : state;
 }
 
 function toIndexedPlace(place: SourcePlace): IndexedPlace {
-  const { label, area, state, placeType } = place;
-  const secondaryParts = [...new Set([area, state])].filter((part) => part && part !== label);
+  const { label, placeType } = place;
   return {
     label,
-    secondaryLabel: secondaryParts.join(', ') || 'India',
+    secondaryLabel: getSecondaryLabel(place),
     placeType,
     lat: roundTo(place.lat, 4),
     lng: roundTo(place.lng, 4),
@@ -78,6 +83,24 @@ function findAreaTown(place: SourcePlace, curatedTowns: SourcePlace[]): SourcePl
   );
 }
 
+/** Where a district holds two places of one name, the lesser is described by its nearest town. */
+function distinguishNamesakes(places: IndexedPlace[]): IndexedPlace[] {
+  const usedDescriptions = new Set<string>();
+  return places.map((place) => {
+    const description = `${place.label}, ${place.secondaryLabel}`;
+    const isDuplicate = usedDescriptions.has(description);
+    usedDescriptions.add(description);
+    if (!isDuplicate) return place;
+    const nearestTown = findMinimum(
+      places.filter((other) => other.label !== place.label && other.radiusKm > 0),
+      (other) => getDistanceKm(other, place),
+    );
+    return nearestTown
+      ? { ...place, secondaryLabel: `Near ${nearestTown.label}, ${place.secondaryLabel}` }
+      : place;
+  });
+}
+
 export function buildSearchData(sourcePlaces: SourcePlace[], curatedTowns: SourcePlace[]) {
   const entries = sourcePlaces
     .map((sourcePlace) => {
@@ -87,7 +110,7 @@ export function buildSearchData(sourcePlaces: SourcePlace[], curatedTowns: Sourc
     })
     .sort((a, b) => b.place.importance - a.place.importance);
   return {
-    places: entries.map(({ place }) => place),
+    places: distinguishNamesakes(entries.map(({ place }) => place)),
     placeTerms: entries.map(({ terms }) => terms),
   };
 }

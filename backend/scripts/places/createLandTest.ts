@@ -2,6 +2,8 @@ import type { Coordinates } from '@farelane/domain';
 import { feature } from 'topojson-client';
 import type { GeometryCollection, Topology } from 'topojson-specification';
 
+export type LandTest = (point: Coordinates) => boolean;
+
 const INDIA_ISO_NUMERIC_CODE = '356';
 const ROWS_PER_DEGREE = 200;
 
@@ -22,7 +24,7 @@ function readOutlineRings(): number[][][] {
  * Returns a test for India's land, by the even-odd rule on precomputed scanlines about 500 m apart.
  * The build tests half a million points, too many for a general point-in-polygon library.
  */
-export function createLandTest(): (point: Coordinates) => boolean {
+export function createLandTest(): LandTest {
   const crossingsByRow = new Map<number, number[]>();
   for (const ring of readOutlineRings()) {
     ring.slice(1).forEach(([endLng = 0, endLat = 0], index) => {

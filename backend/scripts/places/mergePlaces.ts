@@ -4,7 +4,7 @@ import { filterNearby } from '../../src/services/places/boundingBoxes';
 import { findMinimum } from '../../src/services/places/findMinimum';
 import { getNames, getSettlementRadiusKm, isSamePlace, type SourcePlace } from './sourcePlace';
 
-const MAX_REPLACEMENT_DISTANCE_KM = 8;
+const MAX_REPLACEMENT_DISTANCE_KM = 20;
 const MIN_CITY_POPULATION = 100_000;
 /** A settlement inside a city is its locality when the city is this many times larger. */
 const MIN_CITY_TO_LOCALITY_RATIO = 10;

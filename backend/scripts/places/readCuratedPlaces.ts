@@ -14,6 +14,7 @@ const LARGE_AIRPORT_IMPORTANCE = 0.8;
 const AIRPORT_IMPORTANCE = 0.68;
 
 const FILES_OF_PLACES_IN_CITIES = [
+  { fileName: 'regions.csv', placeType: 'town', minImportance: 0.8 },
   { fileName: 'localities.csv', placeType: 'locality', minImportance: 0.72 },
   { fileName: 'railwayStations.csv', placeType: 'railwayStation', minImportance: 0.68 },
   { fileName: 'busStations.csv', placeType: 'busStation', minImportance: 0.66 },
@@ -69,6 +70,7 @@ export function readPlacesInCities(towns: SourcePlace[]): SourcePlace[] {
       ...NO_PACKAGE_DATA,
       ...findArea(row, towns),
       placeType,
+      isRegion: placeType === 'town',
       minImportance,
     })),
   );

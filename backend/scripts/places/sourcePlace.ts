@@ -16,6 +16,8 @@ export interface SourcePlace extends Coordinates {
   codes: string[];
   population: number | null;
   elevationMetres: number | null;
+  /** A holiday region such as Coorg: it can be searched for, but never names a pin. */
+  isRegion?: boolean;
   /** The least importance, whatever the population. */
   minImportance: number;
 }

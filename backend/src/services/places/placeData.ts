@@ -3,7 +3,7 @@ import type { Coordinates, PlaceResult } from '@farelane/domain';
 export interface IndexedPlace extends PlaceResult {
   /** From 0 to 1. For a settlement it grows with the logarithm of the population. */
   importance: number;
-  /** Approximate extent of a settlement; 0 for an airport, station or landmark. */
+  /** Approximate extent of a settlement; 0 for a region, airport, station or landmark. */
   radiusKm: number;
 }
 

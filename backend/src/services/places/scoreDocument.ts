@@ -3,14 +3,18 @@ import type { SearchDocument } from './searchIndex';
 import { getTermWeight, isGenericTerm } from './termWeights';
 
 export interface TextScore {
-  /** How much of the query the place explains, from 0 to 1. */
+  /** How much of the query the place explains: 1 for all of a short query. */
   queryCoverage: number;
   /** How much of the place's best-matching name the query holds, from 0 to 1. */
   nameCoverage: number;
 }
 
 const CONTEXT_QUALITY = 0.9;
-const ALIAS_QUALITY = 0.9;
+const ALIAS_NAME_COVERAGE = 0.9;
+/** Lowers a prefix or misspelling of an alias, and leaves an exact alias at 1. */
+const ALIAS_QUALITY_EXPONENT = 1.4;
+/** Caps the divisor of query coverage, so that a long address does not dilute its locality. */
+const MAX_QUERY_WEIGHT = 2;
 
 const sumValues = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
 
@@ -36,18 +40,21 @@ function scoreName(
 
   const nameCoverage =
     sumValues(matchedTerms.map(getTermWeight)) / sumValues(name.map(getTermWeight));
-  // With unexplained query terms, as in a full address, a fragment of a name is a coincidence.
-  const isFragment = nameCoverage < 0.7 || (nameCoverage < 1 && matchedTerms.every(isGenericTerm));
-  const hasUnexplainedTerm = queryTerms.some(
-    (term, index) => qualities[index] === 0 && !isGenericTerm(term),
-  );
-  if (isFragment && hasUnexplainedTerm) return null;
+  const explainedTerms = queryTerms.filter((_, index) => qualities[index] !== 0);
+  const unexplainedTerms = queryTerms.filter((_, index) => qualities[index] === 0);
+  // A query with words to spare, such as a full address, must hold the whole of a distinctive name.
+  if (!unexplainedTerms.every(isGenericTerm)) {
+    if (nameCoverage < 1 || explainedTerms.every(isGenericTerm)) return null;
+  }
+  // "Sector 15" is not "Sector 18".
+  if (unexplainedTerms.length > 0 && nameCoverage < 1 && matchedTerms.every(isGenericTerm)) {
+    return null;
+  }
 
   const weights = queryTerms.map(getTermWeight);
-  const explainedWeight = sumValues(
-    weights.map((weight, index) => weight * (qualities[index] ?? 0)),
-  );
-  return { queryCoverage: explainedWeight / sumValues(weights), nameCoverage };
+  const explainedWeights = weights.map((weight, index) => weight * (qualities[index] ?? 0));
+  const queryWeight = Math.min(sumValues(weights), MAX_QUERY_WEIGHT);
+  return { queryCoverage: sumValues(explainedWeights) / queryWeight, nameCoverage };
 }
 
 /** Scores each name and code of a place that the query matches. */
@@ -62,8 +69,11 @@ export function scoreDocument(
     if (!name.some((term) => matches.has(term))) return [];
     const score = scoreName(name, context, queryTerms, matches);
     if (!score) return [];
-    const isLabel = name === labelTerms;
-    return isLabel ? score : { ...score, nameCoverage: score.nameCoverage * ALIAS_QUALITY };
+    if (name === labelTerms) return score;
+    return {
+      queryCoverage: Math.min(score.queryCoverage, score.queryCoverage ** ALIAS_QUALITY_EXPONENT),
+      nameCoverage: score.nameCoverage * ALIAS_NAME_COVERAGE,
+    };
   });
   // Codes differ by single letters, so only an exact one counts.
   const codeScores = document.codes

@@ -4,7 +4,7 @@ const GENERIC_TERM_WEIGHT = 0.3;
 const GENERIC_TERMS = new Set(
   `airport international domestic railway train station junction terminus terminal bus stand stop
   road street cross main lane marg nagar colony layout block sector phase stage extension east west
-  north south city town centre temple beach fort palace lake falls park garden mall market hospital
+  north south new city town centre temple beach fort palace lake falls park garden mall market hospital
   national hill hills sri the of in at to and near opposite opp behind flat floor house no plot
   building apartment apartments hotel india pradesh`.split(/\s+/),
 );
