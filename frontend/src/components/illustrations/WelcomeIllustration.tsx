@@ -10,6 +10,9 @@ import { Logo } from './Logo';
 
 const FORM_HEIGHT = 390;
 const MIN_HEIGHT = 270;
+const WORDMARK_HEIGHT = 52;
+/** The share of the drawing's height above its highest quote bubble. */
+const SKY_RATIO = 0.31;
 const ASPECT_RATIO = 390 / 420;
 
 /** The brand artwork with the wordmark, for the `hero` slot of `Screen`. */
@@ -20,11 +23,18 @@ export function WelcomeIllustration() {
   const drawingHeight = width / ASPECT_RATIO;
   const height = Math.min(
     drawingHeight + insets.top,
-    Math.max(MIN_HEIGHT, windowHeight - FORM_HEIGHT),
+    Math.max(MIN_HEIGHT + insets.top, windowHeight - FORM_HEIGHT),
+  );
+  // A short screen crops the sky first, then the road, so the wordmark never covers a bubble.
+  const drawingTop = Math.max(
+    height - drawingHeight,
+    insets.top + WORDMARK_HEIGHT - drawingHeight * SKY_RATIO,
   );
   return (
     <View style={[styles.container, { height }]}>
-      <Drawing svg={welcomeSvg} width={width} height={drawingHeight} />
+      <View style={{ top: drawingTop }}>
+        <Drawing svg={welcomeSvg} width={width} height={drawingHeight} />
+      </View>
       <Row gap="sm" style={[styles.wordmark, { top: insets.top + spacing.lg }]}>
         <Logo variant="mark" />
         <Text variant="title" color="onBrand" allowFontScaling={false}>
@@ -36,6 +46,6 @@ export function WelcomeIllustration() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  container: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.brand },
+  container: { overflow: 'hidden', backgroundColor: colors.brand },
   wordmark: { position: 'absolute', left: sizes.gutter },
 }));

@@ -1,7 +1,7 @@
 import { EmptyIllustration } from '../illustrations/EmptyIllustration';
 import { EmptyState } from './EmptyState';
-import { useAnnouncement } from './useAnnouncement';
 import { Stack } from './Stack';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   message: string;

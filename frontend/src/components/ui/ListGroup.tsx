@@ -42,8 +42,8 @@ export function ListGroup({
       {variant === 'plain' ? (
         <View>{rows}</View>
       ) : (
-        <Card variant={variant} gap="none" padding="xs" style={styles.card}>
-          {rows}
+        <Card variant={variant} padding="none">
+          <View style={styles.rows}>{rows}</View>
         </Card>
       )}
       {footnote ? (
@@ -56,6 +56,6 @@ export function ListGroup({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.lg },
+  rows: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   caption: { paddingHorizontal: spacing.lg },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapPadding } from '../../adapters/types';
 import { sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { SheetFooter } from './SheetFooter';
@@ -13,13 +14,6 @@ import { useMeasuredHeight } from './useMeasuredHeight';
 import { SHEET_HANDLE_HEIGHT, useSheetAppearance } from './useSheetAppearance';
 
 const COLLAPSED_HEIGHT = 80;
-
-export interface MapPadding {
-  top: number;
-  right: number;
-  bottom: number;
-  left: number;
-}
 
 interface MapScreenProps {
   /** Receives the edges that the top slot and the resting sheet cover. */
@@ -72,7 +66,7 @@ export function MapScreen({
 
   const coveredHeight = Math.min(restingHeight + footerHeight, screenHeight * maxSheetRatio);
   const mapPadding = useMemo(
-    () => ({ top: topHeight, right: 0, bottom: Math.round(coveredHeight), left: 0 }),
+    () => ({ top: topHeight, bottom: Math.round(coveredHeight) }),
     [topHeight, coveredHeight],
   );
 

@@ -42,6 +42,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, measureFooter] = useMeasuredHeight();
+  // The keyboard covers the home indicator, so the footer gives up that padding.
+  const keyboardFooterOffset = bottomPadding - spacing.md;
   const backgroundColor = colors[background];
   const bodyStyle = [styles.body, { gap: spacing[gap], backgroundColor }];
 
@@ -72,7 +74,7 @@ export function Screen({
         ) : (
           <KeyboardAvoidingView
             behavior="padding"
-            keyboardVerticalOffset={footer ? footerHeight - bottomPadding : 0}
+            keyboardVerticalOffset={footer ? footerHeight - keyboardFooterOffset : 0}
             style={styles.fill}
           >
             <View style={[bodyStyle, styles.fill, { paddingBottom: footer ? 0 : insets.bottom }]}>
@@ -81,7 +83,7 @@ export function Screen({
           </KeyboardAvoidingView>
         )}
         {footer ? (
-          <KeyboardStickyView offset={{ opened: bottomPadding - spacing.md }}>
+          <KeyboardStickyView offset={{ opened: keyboardFooterOffset }}>
             <View
               onLayout={measureFooter}
               style={[styles.footer, { backgroundColor, paddingBottom: bottomPadding }]}

@@ -45,6 +45,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: sizes.gutter,
     paddingTop: spacing.xs,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
 });

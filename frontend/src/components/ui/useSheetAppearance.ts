@@ -20,7 +20,12 @@ export function useSheetAppearance() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  background: { borderRadius: radii.card, backgroundColor: colors.surface },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
   handle: { height: SHEET_HANDLE_HEIGHT, padding: spacing.sm },
   indicator: { width: 36, height: 4, backgroundColor: colors.border },
 }));
