@@ -21,6 +21,10 @@ export function parsePhone(text: string): string | null {
 export const formatPhone = (phone: string): string =>
   parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 
+/** The ISO country code of an E.164 number, or null if it belongs to no country. */
+export const getPhoneCountry = (phone: string): string | null =>
+  parsePhoneNumberFromString(phone)?.country ?? null;
+
 export interface SignInIdentifier {
   channel: 'email' | 'phone';
   value: string;
