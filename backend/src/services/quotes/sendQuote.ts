@@ -1,0 +1,98 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  assertNoFieldErrors,
+  CommandError,
+  limits,
+  listExtraCharges,
+  type Quote,
+  toOperatorSummary,
+  type TripRequest,
+  validateQuote,
+} from '@farelane/domain';
+
+import type { Collections } from '../../repositories/collections';
+import { readDocuments } from '../../repositories/typedReferences';
+import type { CommandHandler } from '../context';
+import { assertApprovedOperator, assertFound, assertRole } from '../guards';
+import { formatOffer } from '../requests/formatOffer';
+import { assertRequestOpen } from '../requests/requestGuards';
+import { type NotificationDraft, runUnitOfWork } from '../unitOfWork';
+import { assertCanServeRequest } from './assertCanServeRequest';
+
+/** Counts without a lock, so that quotes never conflict. Simultaneous ones can pass it together. */
+async function assertBelowQuoteLimit(collections: Collections, requestId: string): Promise<void> {
+  const { count } = (await collections.getQuotes(requestId).count().get()).data();
+  if (count >= limits.maxQuotesPerRequest) {
+    throw new CommandError(
+      'tooManyQuotes',
+      `Request ${requestId} has ${count} quotes, the limit is ${limits.maxQuotesPerRequest}`,
+    );
+  }
+}
+
+function createQuoteNotification(
+  request: TripRequest,
+  quote: Quote,
+  isEdit: boolean,
+): NotificationDraft {
+  const hasExtraCharges = listExtraCharges(quote.terms).length > 0;
+  return {
+    userId: request.riderId,
+    kind: 'quoteReceived',
+    refId: request.id,
+    title: isEdit ? 'Quote updated' : 'New quote',
+    body: `${formatOffer(request, quote.price)}.${hasExtraCharges ? ' Some charges are extra.' : ''}`,
+  };
+}
+
+export const sendQuote: CommandHandler<'sendQuote'> = (
+  context,
+  { requestId, driverPhone, ...offer },
+) =>
+  runUnitOfWork(context, async ({ transaction, collections, now, notifyUser }) => {
+    const operatorId = context.callerId;
+    const quoteReference = collections.getQuotes(requestId).doc(operatorId);
+    const [user, profile, request, earlierQuote] = await readDocuments(
+      transaction,
+      collections.users.doc(operatorId),
+      collections.operatorProfiles.doc(operatorId),
+      collections.requests.doc(requestId),
+      quoteReference,
+    );
+    assertRole(user, 'operator');
+    assertApprovedOperator(profile);
+    assertFound(request, `Request ${requestId}`);
+    assertRequestOpen(request, now);
+    await assertCanServeRequest(collections, profile, request);
+    assertNoFieldErrors(validateQuote(offer, request));
+    if (!earlierQuote) await assertBelowQuoteLimit(collections, requestId);
+
+    transaction.delete(collections.getDeclines(requestId).doc(operatorId));
+    transaction.set(collections.getQuoteDriver(requestId, operatorId), {
+      operatorId,
+      driverPhone: driverPhone ?? user.phone,
+    });
+
+    // What the rider sees and accepts. A call that changes none of it is not an edit.
+    const shownFields = { ...offer, lateRefundPercent: profile.lateRefundPercent };
+    const isOnBoard = earlierQuote?.status === 'sent';
+    if (isOnBoard && isDeepStrictEqual(earlierQuote, { ...earlierQuote, ...shownFields })) {
+      return null;
+    }
+
+    const quote: Quote = {
+      ...shownFields,
+      id: operatorId,
+      requestId,
+      operatorId,
+      operator: toOperatorSummary(profile),
+      status: 'sent',
+      revision: (earlierQuote?.revision ?? 0) + 1,
+      createdAt: earlierQuote?.createdAt ?? now,
+      updatedAt: now,
+    };
+    transaction.set(quoteReference, quote);
+    notifyUser(createQuoteNotification(request, quote, isOnBoard));
+    return null;
+  });
