@@ -1,0 +1,20 @@
+import { formatTime } from '@farelane/domain';
+
+import { requestConnectionCheck, useConnectionStore } from '../../store/connectionStore';
+import { OfflineStrip } from '../ui/OfflineStrip';
+import { Touchable } from '../ui/Touchable';
+
+/** Shown while offline; a tap checks the connection again. */
+export function ConnectionStrip({ isFloating }: { isFloating?: boolean }) {
+  const isOffline = useConnectionStore((state) => state.isOffline);
+  const lastSyncedAt = useConnectionStore((state) => state.lastSyncedAt);
+  if (!isOffline) return null;
+  return (
+    <Touchable role="button" label="You’re offline. Retry" onPress={requestConnectionCheck}>
+      <OfflineStrip
+        isFloating={isFloating}
+        detail={lastSyncedAt === null ? 'Retry' : `Updated ${formatTime(lastSyncedAt)} · Retry`}
+      />
+    </Touchable>
+  );
+}

@@ -1,0 +1,18 @@
+import { type EpochMs, formatCountdown, SECOND_MS } from '@farelane/domain';
+
+import { useServerNow } from '../../hooks/useServerTime';
+import { Badge } from '../ui/Badge';
+
+interface CountdownBadgeProps {
+  endsAt: EpochMs;
+  formatLabel: (countdown: string) => string;
+}
+
+export function CountdownBadge({ endsAt, formatLabel }: CountdownBadgeProps) {
+  const now = useServerNow(SECOND_MS);
+  // `now` is rounded down, so the end is too; otherwise 15 minutes would start at 15:01.
+  const remainingMs = Math.floor(endsAt / SECOND_MS) * SECOND_MS - now;
+  return (
+    <Badge tone="warning" icon="time-outline" label={formatLabel(formatCountdown(remainingMs))} />
+  );
+}

@@ -1,0 +1,3 @@
+import { useConnectionStore } from '../store/connectionStore';
+
+export const useIsOffline = (): boolean => useConnectionStore((state) => state.isOffline);
