@@ -44,12 +44,12 @@ export const getFreeCancellationEndsAt = (pickupAt: EpochMs): EpochMs =>
 export const getLateRefundAmount = (fare: MinorUnits, lateRefundPercent: number): MinorUnits =>
   Math.ceil((fare * lateRefundPercent) / 100);
 
-/** The time of an arrival that counts for refunds: one reported near the pickup. */
-function getValidArrivedAt({ arrivedAt, arrivalDistanceKm }: Trip): EpochMs | null {
-  return arrivalDistanceKm !== null && arrivalDistanceKm <= limits.arrivalRadiusKm
-    ? arrivedAt
-    : null;
-}
+/** An arrival counts for refunds only if it was reported near the pickup. */
+export const hasValidArrival = ({ arrivalDistanceKm }: Pick<Trip, 'arrivalDistanceKm'>): boolean =>
+  arrivalDistanceKm !== null && arrivalDistanceKm <= limits.arrivalRadiusKm;
+
+const getValidArrivedAt = (trip: Trip): EpochMs | null =>
+  hasValidArrival(trip) ? trip.arrivedAt : null;
 
 /** When the operator may first report the rider absent, or null without a valid arrival. */
 export function getRiderAbsentAt(trip: Trip): EpochMs | null {

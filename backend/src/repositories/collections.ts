@@ -17,6 +17,8 @@ import type {
 } from '@farelane/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { getAdminActions } from './adminActions';
+import { getPayments } from './payments';
 import { getCollection, getCollectionGroup, getDocument } from './typedReferences';
 
 /** `shareLinks/{shareToken}`, which only the server reads. */
@@ -37,6 +39,8 @@ export function createCollections(firestore: Firestore) {
     contacts: getCollection<TrustedContact>(firestore, 'contacts'),
     notifications: getCollection<UserNotification>(firestore, 'notifications'),
     shareLinks: getCollection<ShareLink>(firestore, 'shareLinks'),
+    payments: getPayments(firestore),
+    adminActions: getAdminActions(firestore),
     allQuotes: getCollectionGroup<Quote>(firestore, 'quotes'),
     allDeclines: getCollectionGroup<Decline>(firestore, 'declines'),
 

@@ -1,0 +1,10 @@
+import * as logger from 'firebase-functions/logger';
+
+/** Logs the failure of work that a later run of `processDeadlines` retries. */
+export function logFailure(operation: string, error: unknown, documentId?: string): void {
+  logger.error('Deferred work failed', {
+    operation,
+    documentId,
+    stack: error instanceof Error ? error.stack : String(error),
+  });
+}

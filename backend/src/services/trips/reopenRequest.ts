@@ -1,0 +1,55 @@
+import { type CancellationRule, formatAmount, getRequestStatus, type Trip } from '@farelane/domain';
+
+import { readDocuments } from '../../repositories/typedReferences';
+import { assertFound } from '../guards';
+import type { UnitOfWork } from '../unitOfWork';
+import { formatItinerary } from './tripNotifications';
+
+/**
+ * Undoes the booking of an unpaid trip, or expires its request if that is past its expiry. Reads
+ * before it writes. Returns whether the request is open again.
+ */
+export async function reopenRequest(
+  unit: UnitOfWork,
+  trip: Trip,
+  rule: CancellationRule,
+): Promise<boolean> {
+  const { transaction, collections, now } = unit;
+  const requestReference = collections.requests.doc(trip.requestId);
+  const quotes = collections.getQuotes(trip.requestId);
+  const [[request], closedQuotes] = await Promise.all([
+    readDocuments(transaction, requestReference),
+    transaction.get(quotes.where('status', 'in', ['accepted', 'lost'])),
+  ]);
+  assertFound(request, `Request ${trip.requestId}`);
+
+  if (getRequestStatus({ ...request, status: 'open' }, now) === 'expired') {
+    transaction.update(requestReference, { status: 'expired' });
+    transaction.update(quotes.doc(trip.quoteId), { status: 'lost', updatedAt: now });
+    return false;
+  }
+
+  const profiles = await readDocuments(
+    transaction,
+    ...closedQuotes.docs.map(({ id }) => collections.operatorProfiles.doc(id)),
+  );
+  transaction.update(requestReference, { status: 'open' });
+  for (const [index, snapshot] of closedQuotes.docs.entries()) {
+    const { operatorId, price } = snapshot.data();
+    const hasCancelled = rule === 'operatorCancelled' && operatorId === trip.operatorId;
+    const isAvailable = profiles[index]?.status === 'approved' && !hasCancelled;
+    transaction.update(snapshot.ref, {
+      status: isAvailable ? 'sent' : 'withdrawn',
+      updatedAt: now,
+    });
+    if (!isAvailable) continue;
+    unit.notifyUser({
+      userId: operatorId,
+      kind: 'requestUpdate',
+      refId: request.id,
+      title: `Your ${formatAmount(price)} quote is live again`,
+      body: `The request has reopened: ${formatItinerary(request)}.`,
+    });
+  }
+  return true;
+}
