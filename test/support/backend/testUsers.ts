@@ -22,8 +22,8 @@ type OperatorOptions = RiderOptions &
 
 /** Each user exists in the Auth emulator, and runs commands as `runCommand` would. */
 export function createUserFactories(context: ServiceContext) {
-  async function createUser(hasAdminClaim: boolean): Promise<TestUser> {
-    const { uid } = await context.auth.createUser({});
+  async function createUser(hasAdminClaim: boolean, userId?: string): Promise<TestUser> {
+    const { uid } = await context.auth.createUser({ uid: userId });
     if (hasAdminClaim) await context.auth.setCustomUserClaims(uid, { admin: true });
     return {
       id: uid,
@@ -34,7 +34,7 @@ export function createUserFactories(context: ServiceContext) {
 
   return {
     /** Signed in, without a profile. */
-    createSignedInUser: () => createUser(false),
+    createSignedInUser: (userId?: string) => createUser(false, userId),
 
     /** Has the admin claim and no profile. */
     createAdmin: () => createUser(true),

@@ -1,4 +1,4 @@
-import type { Role } from '@farelane/domain';
+import type { OperatorSummary, Role } from '@farelane/domain';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 
 import type { AccountDeletion } from '../../repositories/accountRecords';
@@ -44,12 +44,16 @@ const deleteContacts: ErasureStep = ({ collections }, { userId }) =>
 const withdrawQuotes: ErasureStep = (context, { userId }) =>
   withdrawOperatorQuotes(context, userId);
 
+const ERASED_VEHICLE_FIELDS = { carModel: '', plate: '', driverName: '' };
+
+const eraseOperatorCopy = (operator: OperatorSummary) => ({ ...operator, companyName: '' });
+
 const eraseQuotes: ErasureStep = ({ collections }, { userId }) =>
-  writeInPages(collections.allQuotes.where('operatorId', '==', userId), (batch, snapshot) =>
-    batch
-      .update(snapshot.ref, { carModel: '', plate: '', driverName: '', 'operator.companyName': '' })
-      .delete(collections.getQuoteDriver(snapshot.data().requestId, userId)),
-  );
+  writeInPages(collections.allQuotes.where('operatorId', '==', userId), (batch, snapshot) => {
+    const { requestId, operator } = snapshot.data();
+    batch.update(snapshot.ref, { ...ERASED_VEHICLE_FIELDS, operator: eraseOperatorCopy(operator) });
+    batch.delete(collections.getQuoteDriver(requestId, userId));
+  });
 
 const deleteDeclines: ErasureStep = ({ collections }, { userId }) =>
   deleteInPages(collections.allDeclines.where('operatorId', '==', userId));
@@ -65,26 +69,22 @@ const deleteTrackingData: ErasureStep = async ({ collections }, deletion) => {
   }
 };
 
-const ERASED_OPERATOR_COPIES = {
-  'operator.companyName': '',
-  'vehicle.carModel': '',
-  'vehicle.plate': '',
-  'vehicle.driverName': '',
-};
-
 // Free text goes whichever side wrote it, here and below, since each side may name the other.
 const eraseTrips: ErasureStep = ({ collections }, deletion) =>
-  writeInPages(selectUserDocuments(collections.trips, deletion), (batch, snapshot) =>
-    batch
-      .update(snapshot.ref, {
-        contact: null,
-        note: null,
-        trackingDeviceId: null,
-        ...(snapshot.data().cancellation && { 'cancellation.note': null }),
-        ...(deletion.role === 'operator' && ERASED_OPERATOR_COPIES),
-      })
-      .delete(collections.getTripSecrets(snapshot.id)),
-  );
+  writeInPages(selectUserDocuments(collections.trips, deletion), (batch, snapshot) => {
+    const { cancellation, operator, vehicle } = snapshot.data();
+    batch.update(snapshot.ref, {
+      contact: null,
+      note: null,
+      trackingDeviceId: null,
+      cancellation: cancellation && { ...cancellation, note: null },
+      ...(deletion.role === 'operator' && {
+        operator: eraseOperatorCopy(operator),
+        vehicle: { ...vehicle, ...ERASED_VEHICLE_FIELDS },
+      }),
+    });
+    batch.delete(collections.getTripSecrets(snapshot.id));
+  });
 
 const eraseRatings: ErasureStep = ({ collections }, deletion) =>
   writeInPages(selectUserDocuments(collections.ratings, deletion), (batch, { ref }) =>
