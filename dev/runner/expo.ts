@@ -43,7 +43,7 @@ export function startExpo(
     [EXPO_CLI_PATH, ...cliArguments],
     {
       cwd: projectDirectory,
-      env: { ...process.env, ...OFFLINE_ENVIRONMENT, ...environment },
+      env: { ...OFFLINE_ENVIRONMENT, ...process.env, ...environment },
       stdio: handleLine ? ['ignore', 'pipe', 'pipe'] : 'inherit',
     },
   );
