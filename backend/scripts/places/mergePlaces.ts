@@ -15,6 +15,7 @@ export function replaceSettlements(
   curatedPlaces: SourcePlace[],
 ): SourcePlace[] {
   const replacedSettlements = new Set<SourcePlace>();
+  const curatedLabels = new Set(curatedPlaces.map(({ label }) => label));
   const mergedPlaces = curatedPlaces.map((place) => {
     const duplicates = filterNearby(settlements, place, MAX_REPLACEMENT_DISTANCE_KM)
       .filter((settlement) => settlement.minImportance === 0)
@@ -26,7 +27,8 @@ export function replaceSettlements(
     return {
       ...place,
       area: place.area || (largest?.area ?? ''),
-      alternateNames: duplicates.flatMap(getNames),
+      // GeoNames lists "New Delhi" as a name of Delhi.
+      alternateNames: duplicates.flatMap(getNames).filter((name) => !curatedLabels.has(name)),
       population: largest?.population ?? null,
       elevationMetres: largest?.elevationMetres ?? null,
     };

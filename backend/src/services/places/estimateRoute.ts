@@ -13,11 +13,11 @@ import { findIsland, isSeparatedBySea } from './islands';
 import { loadRoadGraph, type RoadNode } from './placeData';
 
 /** Road kilometres per kilometre of graph path; `docs/places.md` describes the fit. */
-const ROAD_NETWORK_FACTOR = 1.16;
+const ROAD_NETWORK_FACTOR = 1.1;
 const STRAIGHT_LINE_FACTOR = 1.26;
-/** Streets wind more than highways, so the first 30 km of a trip count 15% extra. */
+/** Streets wind more than highways, so the first 30 km of a trip count 20% extra. */
 const STREET_DISTANCE_KM = 30;
-const STREET_DETOUR_RATIO = 0.15;
+const STREET_DETOUR_RATIO = 0.2;
 const MAX_NODE_DISTANCE_KM = 80;
 
 function findNearestNode(point: Coordinates): RoadNode | null {
@@ -27,7 +27,7 @@ function findNearestNode(point: Coordinates): RoadNode | null {
 }
 
 /**
- * What sea, foreign land and climbs add to the straight line between the towns nearest to each
+ * What minor roads, climbs, sea and foreign land add to the straight line between the towns nearest to each
  * end. Null where the graph does not cover both ends.
  */
 function findDetourKm(pickup: Coordinates, dropoff: Coordinates): number | null {
@@ -36,7 +36,12 @@ function findDetourKm(pickup: Coordinates, dropoff: Coordinates): number | null 
   const goal = findNearestNode(dropoff);
   if (!start || !goal) return null;
   const pathKm = findShortestPathKm(loadRoadGraph(), start, goal);
-  return pathKm === null ? null : pathKm - getDistanceKm(start, goal);
+  if (pathKm === null) return null;
+  if (start === goal) return 0;
+  const townDistanceKm = getDistanceKm(start, goal);
+  // A short trip that happens to lie between two towns bears only its share of their detour.
+  const share = Math.min(1, getDistanceKm(pickup, dropoff) / townDistanceKm);
+  return (pathKm - townDistanceKm) * share;
 }
 
 /** @throws CommandError `noRoadConnection` when the sea separates the two points. */

@@ -9,8 +9,8 @@ import { tokenizeText } from './tokenizeText';
 const MAX_RESULT_COUNT = 8;
 /** An address ends with its locality and city, so a longer query keeps its last terms. */
 const MAX_QUERY_TERM_COUNT = 16;
-/** A result that explains much less of the query than the best one is noise. */
-const MIN_RELATIVE_COVERAGE = 0.45;
+/** A result that explains less of the query than this share of the best one is noise. */
+const MIN_RELATIVE_COVERAGE = 0.765;
 
 const QUERY_COVERAGE_WEIGHT = 10;
 const NAME_COVERAGE_WEIGHT = 2;
