@@ -1,11 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
 import { useTheme } from '../hooks/useTheme';
 
-/** Mounted inside a role's providers, because a modal sheet renders here, outside its screen. */
 export function NavigationRoot({ children }: { children: ReactNode }) {
   const { isDark, colors } = useTheme();
   const baseTheme = isDark ? DarkTheme : DefaultTheme;
@@ -24,7 +22,7 @@ export function NavigationRoot({ children }: { children: ReactNode }) {
       onReady={() => void hideAsync()}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      {children}
     </NavigationContainer>
   );
 }

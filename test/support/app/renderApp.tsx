@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore';
 
 import { closeClient, createEmulatorClient, signInAs } from '../../../dev/client/emulatorClient';
 import { App } from '../../../frontend/src/App';
@@ -24,6 +25,9 @@ export async function killApp(): Promise<void> {
   await closeRunningApp?.();
   closeRunningApp = undefined;
 }
+
+// Tests cut the connection on purpose, and the SDK logs each failed stream.
+setLogLevel('silent');
 
 afterEach(killApp);
 afterAll(closeClients);

@@ -1,20 +1,20 @@
 // Gives the React Native build of the firebase package a transport that reaches the emulators.
-import { Agent } from 'node:http';
-
 import { configure } from '@testing-library/react-native';
 import NodeXMLHttpRequest from 'xhr2';
 
-// The Firestore emulator closes a socket after a long poll, so reusing it would reset the stream.
-NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
-
-class TestXMLHttpRequest extends NodeXMLHttpRequest {
+/** Firestore sends an empty string with each GET, which xhr2 would warn about. */
+class XMLHttpRequest extends NodeXMLHttpRequest {
   send(body) {
-    // Firestore passes an empty body with each GET, about which xhr2 would warn.
-    super.send(body || undefined);
+    super.send(body || null);
   }
 }
 
-Object.assign(globalThis, { self: globalThis, XMLHttpRequest: TestXMLHttpRequest });
+Object.assign(globalThis, { self: globalThis, XMLHttpRequest });
 
 // A cold Functions worker or transform cache delays the first result by up to 30 s.
 configure({ asyncUtilTimeout: 30_000 });
+
+// Real listeners update the tree at any time, not only inside `act`.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
