@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from './typedReferences';
 
-/** `adminActions/{id}`: the audit log, which only the server reads. */
+/** `adminActions/{id}`: the audit log, which only the server reads. It holds no free text. */
 export interface AdminAction {
   adminId: string;
   commandName: 'setOperatorStatus' | 'closeTrip' | 'resolveReport';
@@ -11,7 +11,6 @@ export interface AdminAction {
   subjectId: string;
   outcome: 'approved' | 'suspended' | 'completed' | 'cancelled' | 'resolved';
   refundAmount: MinorUnits;
-  note: string | null;
   at: EpochMs;
   /** When `processDeadlines` resumes an interrupted suspension; null once nothing is left to do. */
   resumeAt: EpochMs | null;

@@ -2,10 +2,10 @@ import type {
   CollectionReference,
   DocumentData,
   DocumentReference,
+  DocumentSnapshot,
   Firestore,
   FirestoreDataConverter,
   Query,
-  Transaction,
 } from 'firebase-admin/firestore';
 
 // Only the server and the rules' allow-lists write documents, so reads are typed, not validated.
@@ -39,9 +39,14 @@ type ModelsOf<References extends readonly DocumentReference<unknown>[]> = {
     : never;
 };
 
+/** A transaction, or Firestore itself for a read without locks. */
+interface DocumentReader {
+  getAll(...references: DocumentReference<unknown>[]): Promise<DocumentSnapshot<unknown>[]>;
+}
+
 /** Reads documents of different types in one round trip. A missing one is undefined. */
 export async function readDocuments<const References extends readonly DocumentReference<unknown>[]>(
-  reader: Pick<Transaction, 'getAll'>,
+  reader: DocumentReader,
   ...references: References
 ): Promise<ModelsOf<References>> {
   const snapshots = await reader.getAll(...references);

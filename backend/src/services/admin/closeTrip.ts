@@ -4,7 +4,9 @@ import { readDocuments } from '../../repositories/typedReferences';
 import type { CommandHandler } from '../context';
 import { assertFound } from '../guards';
 import { payDueRefunds } from '../payments/payDueRefunds';
+import { buildReport } from '../reports/fileReport';
 import { findOpenReport } from '../reports/findOpenReport';
+import { saveResolvedReport } from '../reports/saveResolvedReport';
 import { finishTrip } from '../trips/finishTrip';
 import { getTimeoutRule } from '../trips/tripDeadlines';
 import { assertTripState } from '../trips/tripGuards';
@@ -38,13 +40,10 @@ export const closeTrip: CommandHandler<'closeTrip'> = async (
       const body = `${formatItinerary(trip)}. Refund to the rider: ${formatAmount(refundAmount)}.`;
       notifyTripParty(unit, trip, 'operator', 'Farelane support ended the trip', body);
     }
-    if (overdueReport) {
-      transaction.update(collections.reports.doc(overdueReport.id), {
-        status: 'resolved',
-        response: note,
-        refundAmount,
-        resolvedAt: now,
-      });
+    // A completed trip has no field for the note, so it always goes on a report.
+    if (overdueReport || outcome === 'completed') {
+      const report = overdueReport ?? buildReport(unit, trip, { category: 'tripOverdue' });
+      saveResolvedReport(unit, report, note, refundAmount);
     }
     transaction.create(actionReference, {
       adminId: callerId,
@@ -52,7 +51,6 @@ export const closeTrip: CommandHandler<'closeTrip'> = async (
       subjectId: tripId,
       outcome,
       refundAmount,
-      note,
       at: now,
       resumeAt: null,
     });

@@ -1,4 +1,4 @@
-import { activeTripStatuses } from '@farelane/domain';
+import { activeTripStatuses, type TripStatus } from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
 import type { ServiceContext } from '../context';
@@ -10,7 +10,9 @@ import { cancelTrip } from '../trips/finishTrip';
 import { getTimeoutRule } from '../trips/tripDeadlines';
 import { runUnitOfWork } from '../unitOfWork';
 
-const unstartedStatuses = activeTripStatuses.filter((status) => status !== 'inProgress');
+const unstartedStatuses: TripStatus[] = activeTripStatuses.filter(
+  (status) => status !== 'inProgress',
+);
 
 async function cancelUnstartedTrip(context: ServiceContext, tripId: string): Promise<void> {
   const savedTrip = await runUnitOfWork(context, async (unit) => {

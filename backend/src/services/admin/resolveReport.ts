@@ -5,6 +5,7 @@ import type { CommandHandler } from '../context';
 import { assertFound } from '../guards';
 import { grantRefund } from '../payments/grantRefund';
 import { payDueRefunds } from '../payments/payDueRefunds';
+import { saveResolvedReport } from '../reports/saveResolvedReport';
 import { formatRefundSuffix, notifyTripParty } from '../trips/tripNotifications';
 import { runUnitOfWork } from '../unitOfWork';
 import { assertAdmin } from './assertAdmin';
@@ -15,11 +16,10 @@ export const resolveReport: CommandHandler<'resolveReport'> = async (
 ) => {
   await assertAdmin(context);
   const { collections, callerId } = context;
-  const reportReference = collections.reports.doc(reportId);
 
   const savedTrip = await runUnitOfWork(context, async (unit) => {
     const { transaction, now } = unit;
-    const [report] = await readDocuments(transaction, reportReference);
+    const [report] = await readDocuments(transaction, collections.reports.doc(reportId));
     assertFound(report, `Report ${reportId}`);
     const [trip, rider, operator] = await readDocuments(
       transaction,
@@ -37,19 +37,13 @@ export const resolveReport: CommandHandler<'resolveReport'> = async (
       );
     }
 
-    transaction.update(reportReference, {
-      status: 'resolved',
-      response,
-      refundAmount,
-      resolvedAt: now,
-    });
+    saveResolvedReport(unit, report, response, refundAmount);
     transaction.create(collections.adminActions.doc(), {
       adminId: callerId,
       commandName: 'resolveReport',
       subjectId: reportId,
       outcome: 'resolved',
       refundAmount,
-      note: null,
       at: now,
       resumeAt: null,
     });

@@ -46,7 +46,6 @@ export const setOperatorStatus: CommandHandler<'setOperatorStatus'> = async (
       subjectId: operatorId,
       outcome: status,
       refundAmount: 0,
-      note: null,
       at: now,
       resumeAt: status === 'suspended' ? now + SUSPENSION_RESUME_DELAY_MS : null,
     });

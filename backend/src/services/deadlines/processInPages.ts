@@ -1,8 +1,8 @@
 import type { DocumentData, Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { readPages } from '../../repositories/queryPages';
 import { logFailure } from './logFailure';
 
-export const PAGE_SIZE = 100;
 const WORKER_COUNT = 10;
 
 /**
@@ -26,13 +26,10 @@ export async function processInPages<Model extends DocumentData>(
     }
   }
 
-  let pageQuery = query.limit(PAGE_SIZE);
-  for (;;) {
-    const { docs } = await pageQuery.get();
+  for await (const page of readPages(query)) {
     // The workers share one iterator, so each document goes to exactly one of them.
-    const queue = docs.values();
+    const queue = page.values();
     await Promise.all(Array.from({ length: WORKER_COUNT }, () => drainQueue(queue)));
-    if (docs.length < PAGE_SIZE) return failureCount;
-    pageQuery = pageQuery.startAfter(docs.at(-1));
   }
+  return failureCount;
 }

@@ -2,6 +2,7 @@ import { type CancellationRule, formatAmount, getRequestStatus, type Trip } from
 
 import { readDocuments } from '../../repositories/typedReferences';
 import { assertFound } from '../guards';
+import { filterApprovedOperators } from '../requests/filterApprovedOperators';
 import type { UnitOfWork } from '../unitOfWork';
 import { formatItinerary } from './tripNotifications';
 
@@ -29,15 +30,15 @@ export async function reopenRequest(
     return false;
   }
 
-  const profiles = await readDocuments(
-    transaction,
-    ...closedQuotes.docs.map(({ id }) => collections.operatorProfiles.doc(id)),
+  const approvedIds = await filterApprovedOperators(
+    unit,
+    closedQuotes.docs.map(({ id }) => id),
   );
   transaction.update(requestReference, { status: 'open' });
-  for (const [index, snapshot] of closedQuotes.docs.entries()) {
+  for (const snapshot of closedQuotes.docs) {
     const { operatorId, price } = snapshot.data();
     const hasCancelled = rule === 'operatorCancelled' && operatorId === trip.operatorId;
-    const isAvailable = profiles[index]?.status === 'approved' && !hasCancelled;
+    const isAvailable = approvedIds.includes(operatorId) && !hasCancelled;
     transaction.update(snapshot.ref, {
       status: isAvailable ? 'sent' : 'withdrawn',
       updatedAt: now,
