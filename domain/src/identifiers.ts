@@ -2,16 +2,14 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 
 import { region } from './region';
-import { normalizeDigits } from './text';
+import { normalizeDigits, removeInvisibleCharacters } from './text';
 
-// Numbers pasted from a contacts app carry invisible direction marks.
-const INVISIBLE_CHARACTERS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const MAX_EMAIL_LENGTH = 254;
 
 /** Returns a mobile number in E.164 form, or null. */
 export function parsePhone(text: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(
-    normalizeDigits(text).replace(INVISIBLE_CHARACTERS, '').trim(),
+    normalizeDigits(text).replace(/[()]/g, '').trim(),
     { defaultCountry: region.phoneCountry, extract: false },
   );
   return phoneNumber?.isValid() ? phoneNumber.number : null;
@@ -33,7 +31,7 @@ export interface SignInIdentifier {
 /** Normalises an e-mail address or phone number, so that each spelling maps to one account. */
 export function parseIdentifier(text: string): SignInIdentifier | null {
   if (text.includes('@')) {
-    const value = text.replace(INVISIBLE_CHARACTERS, '').trim().toLowerCase();
+    const value = removeInvisibleCharacters(text).trim().toLowerCase();
     const isValid = value.length <= MAX_EMAIL_LENGTH && z.email().safeParse(value).success;
     return isValid ? { channel: 'email', value } : null;
   }
@@ -43,7 +41,7 @@ export function parseIdentifier(text: string): SignInIdentifier | null {
 
 /** Returns exactly `length` digits from a typed or pasted code such as "048 213", or null. */
 export function parseCode(text: string, length: number): string | null {
-  const digits = normalizeDigits(text).replace(INVISIBLE_CHARACTERS, '').replace(/[\s-]/g, '');
+  const digits = normalizeDigits(text).replace(/[\s-]/g, '');
   return digits.length === length && /^\d+$/.test(digits) ? digits : null;
 }
 

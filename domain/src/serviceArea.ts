@@ -51,7 +51,7 @@ export const isInServiceArea = (point: Coordinates, area: ServiceArea): boolean 
 
 /** Where a car that ends `trip` away from home could pick up, or null if it has no empty leg. */
 export function getReturnLegArea(trip: Trip, homeArea: ServiceArea): ServiceArea | null {
-  const isBooked = trip.paymentStatus === 'paid' && trip.status !== 'cancelled';
+  const isBooked = trip.paymentRef !== null && trip.status !== 'cancelled';
   if (!isBooked || trip.tripType === 'round' || isInServiceArea(trip.dropoff, homeArea))
     return null;
   return { serviceCentre: trip.dropoff, serviceRadiusKm: RETURN_LEG_PICKUP_RADIUS_KM };
