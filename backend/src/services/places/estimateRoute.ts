@@ -13,11 +13,13 @@ import { findIsland, isSeparatedBySea } from './islands';
 import { loadRoadGraph, type RoadNode } from './placeData';
 
 /** Road kilometres per kilometre of graph path; `docs/places.md` describes the fit. */
-const ROAD_NETWORK_FACTOR = 1.1;
+const ROAD_NETWORK_FACTOR = 1.05;
+/** Long routes stray further from the shortest path: 4% more for each 1,000 km. */
+const DETOUR_RATIO_PER_KM = 0.00004;
 const STRAIGHT_LINE_FACTOR = 1.26;
-/** Streets wind more than highways, so the first 30 km of a trip count 20% extra. */
+/** Streets wind more than highways, so the first 30 km of a trip count 25% extra. */
 const STREET_DISTANCE_KM = 30;
-const STREET_DETOUR_RATIO = 0.2;
+const STREET_DETOUR_RATIO = 0.25;
 const MAX_NODE_DISTANCE_KM = 80;
 
 function findNearestNode(point: Coordinates): RoadNode | null {
@@ -44,6 +46,12 @@ function findDetourKm(pickup: Coordinates, dropoff: Coordinates): number | null 
   return (pathKm - townDistanceKm) * share;
 }
 
+function getNetworkRoadKm(straightKm: number, detourKm: number): number {
+  const pathKm = straightKm + detourKm;
+  const streetDetourKm = Math.min(straightKm, STREET_DISTANCE_KM) * STREET_DETOUR_RATIO;
+  return pathKm * ROAD_NETWORK_FACTOR * (1 + pathKm * DETOUR_RATIO_PER_KM) + streetDetourKm;
+}
+
 /** @throws CommandError `noRoadConnection` when the sea separates the two points. */
 export function estimateRoute(pickup: Coordinates, dropoff: Coordinates): RouteEstimate {
   if (isSeparatedBySea(pickup, dropoff)) {
@@ -56,10 +64,7 @@ export function estimateRoute(pickup: Coordinates, dropoff: Coordinates): RouteE
   const straightKm = getDistanceKm(pickup, dropoff);
   const detourKm = findDetourKm(pickup, dropoff);
   const roadKm =
-    detourKm === null
-      ? straightKm * STRAIGHT_LINE_FACTOR
-      : (straightKm + detourKm) * ROAD_NETWORK_FACTOR +
-        Math.min(straightKm, STREET_DISTANCE_KM) * STREET_DETOUR_RATIO;
+    detourKm === null ? straightKm * STRAIGHT_LINE_FACTOR : getNetworkRoadKm(straightKm, detourKm);
   const distanceKm = Math.round(roadKm * 10) / 10;
   return {
     distanceKm,
