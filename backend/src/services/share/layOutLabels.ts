@@ -2,7 +2,7 @@ import { MAP_HEIGHT, MAP_WIDTH, type Point } from './mapViewport';
 
 const LABEL_HEIGHT = 16;
 /** The server cannot measure text; this is a generous average for the map's font size. */
-const CHARACTER_WIDTH = 7.2;
+const CHARACTER_WIDTH = 7.8;
 const MAX_LABEL_LENGTH = 22;
 const GAP = 3;
 const EDGE_MARGIN = 6;
@@ -35,6 +35,9 @@ export const doBoxesOverlap = (first: Box, second: Box): boolean =>
 const isInsideMap = (box: Box): boolean =>
   Math.abs(box.x - MAP_WIDTH / 2) <= (MAP_WIDTH - box.width) / 2 - EDGE_MARGIN &&
   Math.abs(box.y - MAP_HEIGHT / 2) <= (MAP_HEIGHT - box.height) / 2 - EDGE_MARGIN;
+
+const isBoxFree = (box: Box, obstacles: readonly Box[]): boolean =>
+  isInsideMap(box) && !obstacles.some((obstacle) => doBoxesOverlap(box, obstacle));
 
 function truncateText(text: string): string {
   const characters = [...text];
@@ -72,10 +75,7 @@ function listLabelBoxes({ text, marker }: LabelCandidate): Box[] {
 /** Puts the label beside its marker, clear of `obstacles`. Returns null if no position is free. */
 export function layOutLabel(candidate: LabelCandidate, obstacles: readonly Box[]): MapLabel | null {
   const label = { ...candidate, text: truncateText(candidate.text) };
-  const box = listLabelBoxes(label).find(
-    (labelBox) =>
-      isInsideMap(labelBox) && !obstacles.some((obstacle) => doBoxesOverlap(labelBox, obstacle)),
-  );
+  const box = listLabelBoxes(label).find((labelBox) => isBoxFree(labelBox, obstacles));
   return box ? { ...label, box } : null;
 }
 
@@ -89,8 +89,9 @@ export function layOutLabels(
   const labels: MapLabel[] = [];
   for (const candidate of candidates) {
     if (labels.length === limit) break;
-    const isMarkerCovered = occupiedBoxes.some((box) => doBoxesOverlap(candidate.marker, box));
-    const label = isMarkerCovered ? null : layOutLabel(candidate, occupiedBoxes);
+    const label = isBoxFree(candidate.marker, occupiedBoxes)
+      ? layOutLabel(candidate, occupiedBoxes)
+      : null;
     if (!label) continue;
     labels.push(label);
     // The margin spreads the labels over the map.

@@ -21,6 +21,8 @@ import { fitViewport, MAP_HEIGHT, MAP_WIDTH, type MapViewport, type Point } from
 
 const NEARBY_PLACE_COUNT = 60;
 const MAX_NEARBY_LABEL_COUNT = 7;
+/** A view of a whole region names towns only. */
+const MIN_LOCALITY_PIXELS_PER_KM = 4;
 const VEHICLE_SIZE = 40;
 const ENDPOINT_SIZE = 18;
 const PLACE_DOT_SIZE = 4;
@@ -108,7 +110,10 @@ export function renderMap(sharedTrip: SharedTrip): Markup {
   ];
   const endpointLabels = layOutEndpointLabels(endpoints, viewport, markerBoxes, lineBoxes);
 
-  const nearbyPlaces = findPlacesInBounds(viewport.bounds, NEARBY_PLACE_COUNT);
+  const nearbyPlaces = findPlacesInBounds(viewport.bounds, NEARBY_PLACE_COUNT).filter(
+    ({ placeType }) =>
+      placeType !== 'locality' || viewport.pixelsPerKm >= MIN_LOCALITY_PIXELS_PER_KM,
+  );
   const nearbyLabels = layOutLabels(
     nearbyPlaces
       .filter(({ label }) => !endpoints.some((endpoint) => endpoint.label === label))

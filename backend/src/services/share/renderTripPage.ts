@@ -40,9 +40,12 @@ function renderPosition(ping: LocationPing, now: EpochMs): Markup {
     ? `${isStale ? 'Last seen near' : 'Near'} ${nearestPlace.label}`
     : `${isStale ? 'Last known' : 'Current'} location`;
   const mapsUrl = `https://www.google.com/maps/search/?api=1&query=${ping.lat.toFixed(5)},${ping.lng.toFixed(5)}`;
-  return html`<div class="row">
-      <p class="location">${renderIcon('pin')}${location}</p>
-      <p class="detail age">Updated ${formatAge(ping.at, now)}</p>
+  return html`<div class="location">
+      ${renderIcon('pin')}
+      <div>
+        <p><strong>${location}</strong></p>
+        <p class="detail age">Updated ${formatAge(ping.at, now)}</p>
+      </div>
     </div>
     <a id="maps-link" class="button primary" href="${mapsUrl}" target="_blank" rel="noreferrer">
       ${renderIcon('navigate')}Open in Maps
@@ -106,6 +109,7 @@ export function renderTripPage(sharedTrip: SharedTrip, now: EpochMs): string {
       ${emergencyButton}
     `,
     footer: html`<p>${describeExpiry(trip)}</p>
-      <p>Times are in India Standard Time. Place names: GeoNames.</p>`,
+      <p>Times are in India Standard Time.</p>
+      <p>Place names from GeoNames (CC BY 4.0).</p>`,
   });
 }

@@ -41,8 +41,8 @@ header { padding: 16px 0; }
 main, .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 footer { padding-top: 16px; text-align: center; }
 
-.brand, .location { display: flex; align-items: center; gap: 8px; font-weight: 700; }
-.brand { font-size: 1.125rem; }
+.brand, .location { display: flex; align-items: center; gap: 8px; }
+.brand { font-size: 1.125rem; font-weight: 700; }
 .brand svg { display: block; width: 32px; height: 32px; }
 .icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round; }
 .card { overflow: hidden; border-radius: 24px; background: var(--surface); }
@@ -69,24 +69,25 @@ footer { padding-top: 16px; text-align: center; }
 .key-time { align-items: flex-end; font-variant-numeric: tabular-nums; }
 .key-time > :last-child { text-align: right; }
 .time { color: var(--primary); font-size: 2rem; line-height: 1.15; font-weight: 800; letter-spacing: -.5px; }
-.location .icon { color: var(--primary); }
+.location .icon { width: 28px; height: 28px; color: var(--primary); }
 .route { padding: 0; gap: 12px; list-style: none; font-weight: 600; }
 .route li { display: flex; align-items: baseline; gap: 12px; }
 .route li::before { content: ''; flex: none; width: 10px; height: 10px; border-radius: 50%; background: var(--success); }
 .route li:last-child::before { border-radius: 2px; background: var(--danger); }
-.vehicle { display: flex; align-items: center; justify-content: space-between; gap: 12px; }
-.vehicle .stack { justify-items: start; gap: 6px; }
-.car { flex: 0 1000 132px; min-width: 0; }
-.car svg { display: block; width: 100%; height: auto; margin-top: -12px; }
+.vehicle { display: flex; flex-wrap: wrap; align-items: center; justify-content: space-between; gap: 12px 8px; }
+.vehicle .stack { flex: 1 1 min-content; grid-template-columns: auto; justify-items: start; gap: 8px; }
+.car { flex: 1 1 64px; max-width: 132px; }
+.car svg { display: block; width: 100%; height: auto; margin-top: -6%; }
 .plate {
   padding: 5px 10px; border: 2px solid var(--on-plate); border-radius: 6px; box-shadow: 0 0 0 2px var(--plate);
-  background: var(--plate); color: var(--on-plate); font-size: 1.0625rem; font-weight: 800; letter-spacing: .5px;
+  background: var(--plate); color: var(--on-plate); font-size: min(1.0625rem, 8vw); font-weight: 800;
+  letter-spacing: .5px; white-space: nowrap;
 }
 .message { justify-items: center; padding: 48px 24px; text-align: center; }
 .message-icon { margin-bottom: 8px; padding: 24px; border-radius: 50%; }
 .message-icon .icon { display: block; width: 40px; height: 40px; }
 
-.map { display: block; width: 100%; background: var(--map-land); font-size: 12px; }
+.map { display: block; width: 100%; background: var(--map-land); font-size: 13px; }
 .map text { text-anchor: middle; paint-order: stroke; stroke: var(--map-land); stroke-width: 3; stroke-linejoin: round; }
 .map polyline { fill: none; stroke: var(--primary); stroke-linecap: round; stroke-linejoin: round; }
 .map-grid { stroke: var(--map-grid); }
