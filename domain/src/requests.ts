@@ -108,6 +108,12 @@ function getReturnAtError({ tripType, pickupAt, returnAt }: TripPlanFacts): stri
   return undefined;
 }
 
+export function getRouteError(route: Pick<Itinerary, 'pickup' | 'dropoff'>): string | undefined {
+  return getDistanceKm(route.pickup, route.dropoff) < limits.minTripDistanceKm
+    ? 'Pickup and drop-off must be at least 500 m apart'
+    : undefined;
+}
+
 /** The rules that depend on the clock or on several fields. */
 export function validateTripPlan(plan: TripPlanFacts, now: EpochMs): FieldErrors {
   const errors: FieldErrors = {};
@@ -118,9 +124,8 @@ export function validateTripPlan(plan: TripPlanFacts, now: EpochMs): FieldErrors
   }
   const returnAtError = getReturnAtError(plan);
   if (returnAtError) errors.returnAt = returnAtError;
-  if (getDistanceKm(plan.pickup, plan.dropoff) < limits.minTripDistanceKm) {
-    errors.dropoff = 'Pickup and drop-off must be at least 500 m apart';
-  }
+  const routeError = getRouteError(plan);
+  if (routeError) errors.dropoff = routeError;
   if (plan.passengers > seatCountByCarType[plan.carType]) {
     errors.carType = `Choose a car with at least ${plan.passengers} seats`;
   }

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+
+interface FullScreenModalProps {
+  /** Called for Android's back button and VoiceOver's escape gesture. */
+  onBack: () => void;
+  children: ReactNode;
+}
+
+/** Open while it is mounted. */
+export function FullScreenModal({ onBack, children }: FullScreenModalProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      onRequestClose={onBack}
+    >
+      <GestureHandlerRootView onAccessibilityEscape={onBack}>{children}</GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ComponentProps } from 'react';
+
+import { type RouteEnd, routeEndLabels } from '../../store/tripDraftStore';
+import { FullScreenModal } from './FullScreenModal';
+import { PinPicker } from './PinPicker';
+
+type RoutePinModalProps = Omit<ComponentProps<typeof PinPicker>, 'title' | 'pinColor'> & {
+  end: RouteEnd;
+};
+
+/** The pin picker for one end of a trip. Open while it is mounted. */
+export function RoutePinModal({ end, ...pickerProps }: RoutePinModalProps) {
+  return (
+    <FullScreenModal onBack={pickerProps.onBack}>
+      <PinPicker
+        title={`${routeEndLabels[end]} pin`}
+        pinColor={end === 'pickup' ? 'success' : 'danger'}
+        {...pickerProps}
+      />
+    </FullScreenModal>
+  );
+}

@@ -1,0 +1,50 @@
+import type { RequestDetails, Trip, TripRequest } from '@farelane/domain';
+import { useNavigation } from '@react-navigation/native';
+
+import { getRepeatValues } from '../components/tripForm/tripFormValues';
+import { getFailureMessage } from '../constants/failureMessages';
+import type { FirebaseClient } from '../services/firebase';
+import { readRequestDetails } from '../services/requestReads';
+import { getServerNow } from '../store/clockStore';
+import { saveDraft } from '../store/draftStore';
+import { fromExactPlace } from '../store/placeChoice';
+import { showToast } from '../store/toastStore';
+import { TRIP_FORM_DRAFT_KEY, updateTripDraft } from '../store/tripDraftStore';
+import { useAction } from './useAction';
+
+/** The places of a trip or request are rounded; a paid trip and a request's details hold the doors. */
+async function readExactDetails(
+  client: FirebaseClient,
+  source: Trip | TripRequest,
+): Promise<Omit<RequestDetails, 'riderId'> | null> {
+  if (!('requestId' in source)) return readRequestDetails(client, source.id);
+  return source.contact ?? readRequestDetails(client, source.requestId);
+}
+
+/** Opens the Trip Form filled in from an earlier trip or request. */
+export function useBookAgain(): (source: Trip | TripRequest) => void {
+  const navigation = useNavigation();
+  const readDetails = useAction(readExactDetails);
+
+  async function openTripForm(source: Trip | TripRequest): Promise<void> {
+    const result = await readDetails.run(source);
+    const details = result.isOk ? result.output : null;
+    if (!details) {
+      const detail = getFailureMessage(result.isOk ? { reason: 'notFound' } : result.failure);
+      showToast({ title: 'We couldn’t open this trip', detail, tone: 'danger' });
+      return;
+    }
+    const route = {
+      pickup: fromExactPlace(details.pickup),
+      dropoff: fromExactPlace(details.dropoff),
+    };
+    const values = getRepeatValues(source, { route, passenger: details.passenger }, getServerNow());
+    saveDraft(TRIP_FORM_DRAFT_KEY, values);
+    updateTripDraft({ ...route, submission: null });
+    navigation.navigate('TripForm');
+  }
+
+  return (source) => {
+    if (!readDetails.isPending) void openTripForm(source);
+  };
+}

@@ -1,0 +1,65 @@
+import { type Coordinates, MINUTE_MS } from '@farelane/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { useAdapters } from '../adapters/AdaptersContext';
+import type { PermissionStatus } from '../adapters/types';
+import { fromPlaceResult, type PlaceChoice } from '../store/placeChoice';
+import { useNearestPlace } from './useNearestPlace';
+import { usePermission } from './usePermission';
+
+export interface CurrentLocation {
+  permission: PermissionStatus | undefined;
+  isDenied: boolean;
+  position: Coordinates | null;
+  /** The exact position under the name of its locality. Null until both are known. */
+  place: PlaceChoice | null;
+  isLocating: boolean;
+  /** Asks for the permission, or opens the settings, where it is missing. Resolves to a new position. */
+  locate: () => Promise<Coordinates | null>;
+}
+
+export function useCurrentLocation(): CurrentLocation {
+  const { location, system } = useAdapters();
+  const permission = usePermission('location');
+  const isGranted = permission.status === 'granted';
+  const { data, isFetching, refetch } = useQuery({
+    queryKey: ['currentPosition'],
+    queryFn: () => location.getCurrentPosition(),
+    enabled: isGranted,
+    staleTime: MINUTE_MS,
+  });
+  const position = (isGranted && data) || null;
+  const nearestPlace = useNearestPlace(position);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active' && isGranted) void refetch({ cancelRefetch: false });
+    });
+    return () => subscription.remove();
+  }, [isGranted, refetch]);
+
+  async function locate(): Promise<Coordinates | null> {
+    if (permission.status === 'blocked') {
+      await system.openSettings();
+      return null;
+    }
+    if (!isGranted && (await permission.request()) !== 'granted') return null;
+    if (nearestPlace.failure) nearestPlace.retry();
+    const result = await refetch();
+    return result.isSuccess ? result.data : null;
+  }
+
+  return {
+    permission: permission.status,
+    isDenied: permission.status === 'denied' || permission.status === 'blocked',
+    position,
+    place:
+      position && nearestPlace.data
+        ? { ...fromPlaceResult(nearestPlace.data), ...position, kind: 'currentLocation' }
+        : null,
+    isLocating: isFetching || nearestPlace.isFetching,
+    locate,
+  };
+}
