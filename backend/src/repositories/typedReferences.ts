@@ -41,7 +41,7 @@ type ModelsOf<References extends readonly DocumentReference<unknown>[]> = {
 
 /** A transaction, or Firestore itself for a read without locks. */
 interface DocumentReader {
-  getAll(...references: DocumentReference<unknown>[]): Promise<DocumentSnapshot<unknown>[]>;
+  getAll(...references: object[]): Promise<DocumentSnapshot<unknown>[]>;
 }
 
 /** Reads documents of different types in one round trip. A missing one is undefined. */

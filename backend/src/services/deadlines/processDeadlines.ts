@@ -15,7 +15,7 @@ import { processTripDeadline } from './processTripDeadline';
 export async function processDeadlines(context: ServiceContext): Promise<void> {
   const { requests, trips, payments, adminActions } = context.collections;
   const now = context.getNow();
-  const processDue = <Model extends DocumentData>(
+  const processDue = async <Model extends DocumentData>(
     query: Query<Model, Model>,
     field: keyof Model & string,
     processDocument: (snapshot: QueryDocumentSnapshot<Model, Model>) => Promise<unknown>,
