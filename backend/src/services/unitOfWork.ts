@@ -1,5 +1,5 @@
 import { DAY_MS, type EpochMs, type UserNotification } from '@farelane/domain';
-import type { Transaction } from 'firebase-admin/firestore';
+import { GrpcStatus, type Transaction } from 'firebase-admin/firestore';
 
 import type { Collections } from '../repositories/collections';
 import type { ServiceContext } from './context';
@@ -18,6 +18,17 @@ export interface UnitOfWork {
   notifyUser: (draft: NotificationDraft) => void;
 }
 
+/**
+ * The SDK repeats a read that a conflict aborted, and can then fail on the closed transaction with
+ * a status that it does not retry. Restoring ABORTED makes it retry the whole transaction.
+ */
+function rethrowAsRetryable(error: unknown): never {
+  if (error instanceof Error && error.message.includes('Transaction is invalid or closed')) {
+    throw Object.assign(error, { code: GrpcStatus.ABORTED });
+  }
+  throw error;
+}
+
 export async function runUnitOfWork<Result>(
   context: ServiceContext,
   performWork: (unit: UnitOfWork) => Promise<Result>,
@@ -31,7 +42,7 @@ export async function runUnitOfWork<Result>(
       collections,
       now,
       notifyUser: (draft) => drafts.push(draft),
-    });
+    }).catch(rethrowAsRetryable);
     for (const draft of drafts) {
       const reference = collections.notifications.doc();
       const deleteAt = new Date(now + NOTIFICATION_RETENTION_MS);

@@ -127,10 +127,33 @@ describe('open request limit', () => {
     await expectRefusal(postRequest(backend, rider), 'tooManyOpenRequests');
   });
 
+  it('admits one of two concurrent requests for the last slot', async () => {
+    const { docs } = await backend.collections.requests.limit(1).get();
+    await rider.run('cancelRequest', { requestId: docs[0]?.id ?? '' });
+
+    const results = await Promise.allSettled([
+      postRequest(backend, rider),
+      postRequest(backend, rider),
+    ]);
+
+    expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(1);
+  });
+
   it('does not count requests that are past their expiry', async () => {
     backend.clock.advance(durations.requestLifetime);
 
     expect(await readRequest(backend, await postRequest(backend, rider))).toBeDefined();
+  });
+});
+
+describe('concurrent riders', () => {
+  it('need no transaction retry', async () => {
+    const riders = await Promise.all(Array.from({ length: 10 }, () => backend.createRider()));
+    // Each attempt of a transaction reads the clock once.
+    const getNow = jest.spyOn(backend.context, 'getNow');
+    await Promise.all(riders.map((sender) => postRequest(backend, sender)));
+
+    expect(getNow).toHaveBeenCalledTimes(10);
   });
 });
 

@@ -129,6 +129,16 @@ describe('a second rebooking', () => {
   });
 });
 
+describe('two concurrent rebookings', () => {
+  it('return one repost', async () => {
+    await cancelPrevious();
+
+    const [first, second] = await Promise.all([rebook('first'), rebook('second')]);
+
+    expect(first).toEqual(second);
+  });
+});
+
 describe('earlier bidders', () => {
   it('are notified of the repost', async () => {
     await cancelPrevious();

@@ -1,3 +1,5 @@
+import * as logger from 'firebase-functions/logger';
+
 import { openTestBackend, type TestBackend } from './openTestBackend';
 
 export type { TestBackend } from './openTestBackend';
@@ -7,8 +9,9 @@ const openBackends: TestBackend[] = [];
 
 // The logger binds the console when it loads, so a spy on the console would miss it.
 beforeAll(() => {
-  const logger = jest.requireActual('firebase-functions/logger');
-  for (const level of ['info', 'warn', 'error']) jest.spyOn(logger, level).mockImplementation();
+  for (const level of ['info', 'warn', 'error'] as const) {
+    jest.spyOn(logger, level).mockImplementation();
+  }
 });
 
 afterAll(() => Promise.all(openBackends.map((backend) => backend.close())));

@@ -6,6 +6,7 @@ import {
   type TripRequest,
 } from '@farelane/domain';
 
+import { readDocuments } from '../../repositories/typedReferences';
 import type { CommandHandler } from '../context';
 import { assertFound, assertRole } from '../guards';
 
@@ -18,20 +19,16 @@ function toRequestPreview(request: TripRequest): RequestPreview {
 
 /** The feed of an operator who is not approved yet, and so cannot read the requests themselves. */
 export const listRequestPreviews: CommandHandler<'listRequestPreviews'> = async ({
+  firestore,
   collections,
   callerId,
   getNow,
 }) => {
-  const [user, profile] = await Promise.all([
-    collections.users
-      .doc(callerId)
-      .get()
-      .then((snapshot) => snapshot.data()),
-    collections.operatorProfiles
-      .doc(callerId)
-      .get()
-      .then((snapshot) => snapshot.data()),
-  ]);
+  const [user, profile] = await readDocuments(
+    firestore,
+    collections.users.doc(callerId),
+    collections.operatorProfiles.doc(callerId),
+  );
   assertRole(user, 'operator');
   assertFound(profile, `Operator profile ${callerId}`);
   if (profile.status === 'suspended') {

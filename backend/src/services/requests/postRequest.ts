@@ -19,12 +19,13 @@ import type { UnitOfWork } from '../unitOfWork';
 type RequestIdentity = Pick<TripRequest, 'id' | 'riderId' | 'previousRequestId'>;
 
 async function assertBelowOpenRequestLimit(
-  { transaction, collections, now }: UnitOfWork,
+  { collections, now }: UnitOfWork,
   riderId: string,
 ): Promise<void> {
-  const { docs } = await transaction.get(
-    collections.requests.where('riderId', '==', riderId).where('status', '==', 'open'),
-  );
+  const { docs } = await collections.requests
+    .where('riderId', '==', riderId)
+    .where('status', '==', 'open')
+    .get();
   const openCount = docs.filter((snapshot) => now < snapshot.data().expiresAt).length;
   if (openCount >= limits.maxOpenRequests) {
     throw new CommandError(
@@ -34,7 +35,10 @@ async function assertBelowOpenRequestLimit(
   }
 }
 
-/** Validates `plan` and writes it as a public request and its rider-only details. */
+/**
+ * Validates `plan` and writes it as a public request and its rider-only details. The caller has read
+ * the rider's user document in the same transaction.
+ */
 export async function postRequest(
   unit: UnitOfWork,
   identity: RequestIdentity,
@@ -63,6 +67,9 @@ export async function postRequest(
     expiresAt: getRequestExpiresAt(now, plan.pickupAt),
     createdAt: now,
   };
+  // This write changes nothing. It makes one rider's concurrent posts conflict, so that queries of
+  // their requests stay true without a range lock, which could hold up other riders.
+  transaction.update(collections.users.doc(request.riderId), { role: 'rider' });
   transaction.create(collections.requests.doc(request.id), request);
   transaction.create(collections.getRequestDetails(request.id), {
     riderId: request.riderId,

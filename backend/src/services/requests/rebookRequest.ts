@@ -35,12 +35,11 @@ async function findLiveRepost(
   unit: UnitOfWork,
   previous: TripRequest,
 ): Promise<TripRequest | undefined> {
-  const { docs } = await unit.transaction.get(
-    unit.collections.requests
-      .where('previousRequestId', '==', previous.id)
-      .where('riderId', '==', previous.riderId)
-      .where('status', 'in', ['open', 'booked']),
-  );
+  const { docs } = await unit.collections.requests
+    .where('previousRequestId', '==', previous.id)
+    .where('riderId', '==', previous.riderId)
+    .where('status', 'in', ['open', 'booked'])
+    .get();
   for (const repost of docs.map((snapshot) => snapshot.data())) {
     const trip = await readBookedTrip(unit, repost);
     if (trip ? isTripActive(trip) : getRequestStatus(repost, unit.now) === 'open') return repost;
