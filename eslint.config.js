@@ -96,6 +96,7 @@ module.exports = defineConfig([
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
   {
     linterOptions: { noInlineConfig: true },
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       // tsc reports the same faults, and these rules parse every imported package.
       'import/export': 'off',
@@ -111,7 +112,8 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The strongly-connected-components pass is recomputed for each file, and is slower here.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|json)$'] }],
       '@typescript-eslint/no-unused-vars': [
         'error',
