@@ -58,6 +58,14 @@ export interface OperatorProfile extends OperatorDetails, OperatorSummary {
   createdAt: EpochMs;
 }
 
+/** A changed company or licence returns an approved operator to pending. */
+export function needsNewApproval(profile: OperatorProfile, details: OperatorDetails): boolean {
+  return (
+    profile.status === 'approved' &&
+    (details.companyName !== profile.companyName || details.licenceNo !== profile.licenceNo)
+  );
+}
+
 export function toOperatorSummary(profile: OperatorSummary): OperatorSummary {
   const { companyName, ratingAvg, ratingCount, completedTripCount, cancelledTripCount } = profile;
   return { companyName, ratingAvg, ratingCount, completedTripCount, cancelledTripCount };

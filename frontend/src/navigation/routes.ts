@@ -1,9 +1,12 @@
+import type { ReportCategory } from '@farelane/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SignInChallenge } from '../store/signInStore';
+
 export type SignInRoutes = {
   Welcome: undefined;
-  VerifyCode: { identifier: string; challengeId: string };
+  VerifyCode: SignInChallenge;
 };
 
 /** Shown to a signed-in account without a profile. */
@@ -29,7 +32,7 @@ export type RiderRoutes = AccountRoutes & {
   TripDetail: { tripId: string };
   RateTrip: { tripId: string };
   Receipt: { tripId: string };
-  ReportProblem: { tripId: string };
+  ReportProblem: { tripId: string; category?: ReportCategory };
   History: undefined;
   SavedPlaces: undefined;
   TrustedContacts: undefined;

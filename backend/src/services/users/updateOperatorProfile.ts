@@ -1,4 +1,4 @@
-import { getServiceCells } from '@farelane/domain';
+import { getServiceCells, needsNewApproval } from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
 import type { CommandHandler } from '../context';
@@ -21,9 +21,7 @@ export const updateOperatorProfile: CommandHandler<'updateOperatorProfile'> = as
     assertRole(user, 'operator');
     assertFound(profile, `Operator profile ${callerId}`);
 
-    const needsReview =
-      details.companyName !== profile.companyName || details.licenceNo !== profile.licenceNo;
-    const status = needsReview && profile.status === 'approved' ? 'pending' : profile.status;
+    const status = needsNewApproval(profile, details) ? 'pending' : profile.status;
     const serviceCells = getServiceCells(details);
     transaction.update(profileReference, { ...details, serviceCells, status });
     return status;

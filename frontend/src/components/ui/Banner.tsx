@@ -1,7 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radii, sizes, spacing, toneColors, type Tone } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Stack } from './Stack';
 import { useControlFill } from './surfaceContext';
@@ -16,6 +17,8 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
+  /** Adds a close button. */
+  onDismiss?: () => void;
 }
 
 export function Banner({
@@ -24,6 +27,7 @@ export function Banner({
   tone = 'primary',
   icon = toneIcons[tone],
   action,
+  onDismiss,
 }: BannerProps) {
   const { colors } = useTheme();
   const fill = useControlFill();
@@ -54,12 +58,23 @@ export function Banner({
           </Touchable>
         )}
       </Stack>
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            icon="close"
+            label={`Dismiss: ${title}`}
+            variant="plain"
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   banner: { borderRadius: radii.field },
+  dismiss: { margin: -spacing.md },
   action: {
     minHeight: sizes.touchTarget,
     marginTop: -spacing.xs,

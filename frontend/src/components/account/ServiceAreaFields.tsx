@@ -1,0 +1,81 @@
+import { type ExactPlace, limits, toCoordinates } from '@farelane/domain';
+import type { FormikProps } from 'formik';
+import { useState } from 'react';
+
+import { PlacePickerModal } from '../places/PlacePickerModal';
+import { Chip } from '../ui/Chip';
+import { FieldMessage } from '../ui/FieldMessage';
+import { PressableField } from '../ui/PressableField';
+import { Row } from '../ui/Row';
+import { SectionHeader } from '../ui/SectionHeader';
+import { Stepper } from '../ui/Stepper';
+import type { BusinessValues } from './businessValues';
+import { ServiceAreaMap } from './ServiceAreaMap';
+
+const RADIUS_STEP_KM = 5;
+const COMMON_RADII_KM = [25, 50, 100, 200];
+
+interface ServiceAreaFieldsProps<Values> {
+  form: Pick<FormikProps<Values>, 'values' | 'setValues' | 'getFieldMeta'>;
+}
+
+export function ServiceAreaFields<Values extends BusinessValues>({
+  form,
+}: ServiceAreaFieldsProps<Values>) {
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { serviceCentre, serviceCentreLabel, serviceRadiusKm } = form.values;
+  const centreMeta = form.getFieldMeta('serviceCentreLabel');
+
+  function changeValues(changes: Partial<BusinessValues>): void {
+    void form.setValues({ ...form.values, ...changes });
+  }
+
+  function selectCentre(place: ExactPlace): void {
+    changeValues({ serviceCentre: toCoordinates(place), serviceCentreLabel: place.label });
+    setIsPickerVisible(false);
+  }
+
+  return (
+    <>
+      <SectionHeader title="Service area" />
+      <PressableField
+        label="Based in"
+        icon="location-outline"
+        placeholder="Choose a town or locality"
+        value={serviceCentreLabel}
+        error={centreMeta.touched ? centreMeta.error : null}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      {serviceCentre && (
+        <ServiceAreaMap serviceCentre={serviceCentre} serviceRadiusKm={serviceRadiusKm} />
+      )}
+      <Stepper
+        label="Radius"
+        value={serviceRadiusKm}
+        valueText={`${serviceRadiusKm} km`}
+        min={limits.minServiceRadiusKm}
+        max={limits.maxServiceRadiusKm}
+        step={RADIUS_STEP_KM}
+        onChange={(radiusKm) => changeValues({ serviceRadiusKm: radiusKm })}
+      />
+      <Row gap="sm" canWrap role="radiogroup" aria-label="Common radii">
+        {COMMON_RADII_KM.map((radiusKm) => (
+          <Chip
+            key={radiusKm}
+            label={`${radiusKm} km`}
+            isSelected={radiusKm === serviceRadiusKm}
+            isFlexible
+            onPress={() => changeValues({ serviceRadiusKm: radiusKm })}
+          />
+        ))}
+      </Row>
+      <FieldMessage hint="You see requests whose pickup is inside this area." />
+      <PlacePickerModal
+        isVisible={isPickerVisible}
+        title="Where are you based?"
+        onSelect={selectCentre}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

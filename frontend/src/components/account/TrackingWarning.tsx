@@ -1,0 +1,3 @@
+export function TrackingWarning() {
+  return null;
+}
