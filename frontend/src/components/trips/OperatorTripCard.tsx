@@ -1,0 +1,36 @@
+import { isTripActive, type Trip } from '@farelane/domain';
+import { useNavigation } from '@react-navigation/native';
+import { type ComponentProps, memo } from 'react';
+
+import { OverlapWarning } from '../fleet/OverlapWarning';
+import { VehicleRow } from '../fleet/VehicleRow';
+import { Divider } from '../ui/Divider';
+import { ItineraryCard } from './ItineraryCard';
+import { getPaymentCaption, getTripBadge } from './statusBadges';
+
+interface OperatorTripCardProps {
+  trip: Trip;
+  variant?: ComponentProps<typeof ItineraryCard>['variant'];
+}
+
+/** A trip with its car, in one of the operator's lists. It opens the trip. */
+export const OperatorTripCard = memo(function OperatorTripCard({
+  trip,
+  variant,
+}: OperatorTripCardProps) {
+  const navigation = useNavigation();
+  return (
+    <ItineraryCard
+      itinerary={trip}
+      variant={variant}
+      badge={getTripBadge(trip)}
+      amount={trip.fare}
+      amountCaption={getPaymentCaption(trip)}
+      onPress={() => navigation.navigate('OperatorTrip', { tripId: trip.id })}
+    >
+      <Divider />
+      <VehicleRow vehicle={trip.vehicle} />
+      {isTripActive(trip) && <OverlapWarning plate={trip.vehicle.plate} itinerary={trip} />}
+    </ItineraryCard>
+  );
+});
