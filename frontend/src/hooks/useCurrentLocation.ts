@@ -1,4 +1,4 @@
-import { type Coordinates, MINUTE_MS } from '@farelane/domain';
+import { type Coordinates, MINUTE_MS, type PlaceResult } from '@farelane/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -6,7 +6,8 @@ import { AppState } from 'react-native';
 import { useAdapters } from '../adapters/AdaptersContext';
 import type { PermissionStatus } from '../adapters/types';
 import { fromPlaceResult, type PlaceChoice } from '../store/placeChoice';
-import { useNearestPlace } from './useNearestPlace';
+import { useBackend } from './useBackend';
+import { fetchNearestPlace, useNearestPlace } from './useNearestPlace';
 import { usePermission } from './usePermission';
 
 export interface CurrentLocation {
@@ -18,10 +19,19 @@ export interface CurrentLocation {
   isLocating: boolean;
   /** Asks for the permission, or opens the settings, where it is missing. Resolves to a new position. */
   locate: () => Promise<Coordinates | null>;
+  /** `locate`, then the name. Resolves to null if either fails. */
+  findPlace: () => Promise<PlaceChoice | null>;
 }
+
+const toCurrentPlace = (position: Coordinates, locality: PlaceResult): PlaceChoice => ({
+  ...fromPlaceResult(locality),
+  ...position,
+  kind: 'currentLocation',
+});
 
 export function useCurrentLocation(): CurrentLocation {
   const { location, system } = useAdapters();
+  const { client } = useBackend();
   const permission = usePermission('location');
   const isGranted = permission.status === 'granted';
   const { data, isFetching, refetch } = useQuery({
@@ -51,15 +61,20 @@ export function useCurrentLocation(): CurrentLocation {
     return result.isSuccess ? result.data : null;
   }
 
+  async function findPlace(): Promise<PlaceChoice | null> {
+    const newPosition = await locate();
+    const locality =
+      newPosition && (await fetchNearestPlace(client, newPosition).catch(() => null));
+    return locality && toCurrentPlace(newPosition, locality);
+  }
+
   return {
     permission: permission.status,
     isDenied: permission.status === 'denied' || permission.status === 'blocked',
     position,
-    place:
-      position && nearestPlace.data
-        ? { ...fromPlaceResult(nearestPlace.data), ...position, kind: 'currentLocation' }
-        : null,
+    place: position && nearestPlace.data ? toCurrentPlace(position, nearestPlace.data) : null,
     isLocating: isFetching || nearestPlace.isFetching,
     locate,
+    findPlace,
   };
 }

@@ -1,16 +1,21 @@
-import { type Coordinates, toCoordinates } from '@farelane/domain';
+import { type Coordinates, type PlaceResult, toCoordinates } from '@farelane/domain';
 
 import { sendCommand } from '../services/callables';
+import type { FirebaseClient } from '../services/firebase';
 import { useServerQuery } from './useServerQuery';
 
-/** The locality that names `position`. The data is null where the index has none nearby. */
+/** The locality that names `position`, or null where the index has none nearby. */
+export async function fetchNearestPlace(
+  client: FirebaseClient,
+  position: Coordinates,
+): Promise<PlaceResult | null> {
+  return (await sendCommand(client, 'findNearestPlace', toCoordinates(position))).place;
+}
+
 export function useNearestPlace(position: Coordinates | null) {
-  const coordinates = position && toCoordinates(position);
   return useServerQuery({
-    queryKey: ['nearestPlace', coordinates],
-    fetchData:
-      coordinates &&
-      (async (client) => (await sendCommand(client, 'findNearestPlace', coordinates)).place),
+    queryKey: ['nearestPlace', position?.lat, position?.lng],
+    fetchData: position && ((client) => fetchNearestPlace(client, position)),
     staleTime: Infinity,
   });
 }

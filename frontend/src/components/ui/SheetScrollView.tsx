@@ -1,8 +1,9 @@
 import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { sizes, spacing } from '../../constants/theme';
+import { SheetScrollContext } from './sheetScrollContext';
 
 interface SheetScrollViewProps {
   onContentLayout: (event: LayoutChangeEvent) => void;
@@ -27,6 +28,13 @@ export function SheetScrollView({ onContentLayout, children }: SheetScrollViewPr
     );
   }
 
+  const scrollToView = useCallback((view: View) => {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_left, top) =>
+      scrollRef.current?.scrollTo({ y: Math.max(0, top - spacing.md) }),
+    );
+  }, []);
+
   return (
     <BottomSheetScrollView
       ref={scrollRef}
@@ -34,7 +42,7 @@ export function SheetScrollView({ onContentLayout, children }: SheetScrollViewPr
       onLayout={scrollToFocusedInput}
     >
       <View ref={contentRef} onLayout={onContentLayout} style={styles.content}>
-        {children}
+        <SheetScrollContext value={scrollToView}>{children}</SheetScrollContext>
       </View>
     </BottomSheetScrollView>
   );
