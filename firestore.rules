@@ -1,6 +1,6 @@
 rules_version = '2';
 
-// A path without an `allow` is closed to clients: payments, share links, ratings and sign-in records.
+// A path without an `allow` is closed to clients, such as payments, share links and sign-in records.
 // The numbers repeat `limits` and `durations` of the domain; test/rules checks both sides of each.
 service cloud.firestore {
   match /databases/{database}/documents {
@@ -25,10 +25,10 @@ service cloud.firestore {
       return caller.deletedAt == null && caller.role == role;
     }
 
+    // Deleting an account also suspends its profile.
     function isApprovedOperator() {
       return request.auth != null
-        && get(/databases/$(database)/documents/operatorProfiles/$(request.auth.uid)).data.status == 'approved'
-        && hasRole('operator');
+        && get(/databases/$(database)/documents/operatorProfiles/$(request.auth.uid)).data.status == 'approved';
     }
 
     // Lets the app tell a document that is gone from one that is forbidden.
@@ -221,7 +221,7 @@ service cloud.firestore {
       allow get: if isMissingDocument();
 
       match /private/secrets {
-        allow get: if isUser(resource.data.riderId);
+        allow get: if isMissingDocument() || isUser(resource.data.riderId);
       }
 
       match /pings/{pingId} {

@@ -1,5 +1,5 @@
 import { carTypes, limits, parsePlate } from '@farelane/domain';
-import { deleteField, doc, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteField, doc, setDoc, updateDoc, writeBatch } from 'firebase/firestore';
 
 import { KORAMANGALA } from '../support/builders/samples';
 import {
@@ -12,7 +12,7 @@ import { buildCar, buildContact, buildDriver, buildSavedPlace } from './support/
 
 type FieldCase = [title: string, changes: object];
 
-const { getFirestore } = setUpRulesEnvironment();
+const { getFirestore, storeDocuments } = setUpRulesEnvironment();
 
 const setDocument = (caller: Caller, path: string, data: object) =>
   setDoc(doc(getFirestore(caller), path), data);
@@ -178,4 +178,15 @@ describe('notification', () => {
       ['a changed kind', { kind: 'quoteAccepted' }],
     ],
   );
+
+  test('accepts 200 read flags in one batch', async () => {
+    const paths = Array.from({ length: 200 }, (_, index) => `notifications/${index}`);
+    await storeDocuments(
+      Object.fromEntries(paths.map((path) => [path, { userId: 'rider', read: false }])),
+    );
+    const batch = writeBatch(getFirestore('rider'));
+    for (const path of paths) batch.update(doc(getFirestore('rider'), path), { read: true });
+
+    await expectAllowed(batch.commit());
+  });
 });

@@ -97,6 +97,7 @@ export const readRows: AccessRow[] = [
   ["list an operator's trips", [winner, 'admin'], readCollection('trips', ofWinner, isActive)],
   ['list all trips', ['admin'], readCollection('trips')],
   ['get trip secrets', ['rider'], readDocument('trips/trip/private/secrets')],
+  ['get missing trip secrets', signedInCallers, readDocument('trips/missing/private/secrets')],
   ['list private documents', [], readGroup('private', ofRider)],
   ["list a trip's pings", ['rider', winner], readCollection('trips/trip/pings', orderBy('at', 'desc'), limit(1))],
   ['list all pings', [], readGroup('pings')],
@@ -110,5 +111,9 @@ export const readRows: AccessRow[] = [
   ['get a payment', [], readDocument('payments/trip')],
   ['get a share link', [], readDocument(`shareLinks/${SHARE_TOKEN}`)],
   ['list share links', [], readCollection('shareLinks', ofRider)],
-  ['get a sign-in record', [], readDocument('signInChallenges/challenge')],
+  ['get a sign-in challenge', [], readDocument('signInChallenges/challenge')],
+  ['get a sign-in identity', [], readDocument('signInIdentities/identity')],
+  ['get a sign-in counter', [], readDocument('signInCounters/counter')],
+  ['get own push token', [], readDocument('pushTokens/{uid}')],
+  ['get own account deletion', [], readDocument('accountDeletions/{uid}')],
 ];

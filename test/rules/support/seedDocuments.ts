@@ -98,7 +98,7 @@ export const seedDocuments: Record<string, object> = {
   ...buildOperatorAccount('suspendedOperator', 'suspended'),
   ...buildOperatorAccount('losingOperator', 'approved'),
   ...buildOperatorAccount('winningOperator', 'approved'),
-  ...buildOperatorAccount('deletedOperator', 'approved', TRIP_CREATED_AT),
+  ...buildOperatorAccount('deletedOperator', 'suspended', TRIP_CREATED_AT),
 
   'contacts/rider_0': buildContact('rider'),
   'users/rider/savedPlaces/0': buildSavedPlace(),
@@ -132,4 +132,8 @@ export const seedDocuments: Record<string, object> = {
   'payments/trip': { riderId: 'rider', amount: WINNING_PRICE },
   [`shareLinks/${SHARE_TOKEN}`]: { riderId: 'rider', tripId: 'trip', shareToken: SHARE_TOKEN },
   'signInChallenges/challenge': { userId: 'rider' },
+  'signInIdentities/identity': { userId: 'rider' },
+  'signInCounters/counter': { count: 1 },
+  'pushTokens/rider': { userId: 'rider' },
+  'accountDeletions/deletedRider': { userId: 'deletedRider' },
 };

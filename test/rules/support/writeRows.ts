@@ -80,6 +80,10 @@ const serverOnlyPaths = [
   'payments/trip',
   `shareLinks/${SHARE_TOKEN}`,
   'signInChallenges/challenge',
+  'signInIdentities/identity',
+  'signInCounters/counter',
+  'pushTokens/rider',
+  'accountDeletions/deletedRider',
 ];
 
 const buildOwnDocument = (uid: string) => ({ userId: uid, riderId: uid, operatorId: uid });

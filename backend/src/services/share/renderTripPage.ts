@@ -6,7 +6,6 @@ import {
   formatTime,
   getFirstName,
   isPositionStale,
-  isTripActive,
   type LocationPing,
   type Trip,
 } from '@farelane/domain';
@@ -91,8 +90,6 @@ const describeExpiry = ({ endedAt }: Trip): string =>
 export function renderTripPage(sharedTrip: SharedTrip, now: EpochMs): string {
   const { trip } = sharedTrip;
   const { badge, headline, keyTime, notice } = describeTrip(sharedTrip, now);
-  // Deleting either account removes `contact` and the driver's name.
-  const hasVehicleDetails = isTripActive(trip) || trip.contact !== null;
   return renderDocument({
     // Chat apps store a link's title as its preview, so it holds no name or place.
     title: 'Shared trip',
@@ -105,8 +102,7 @@ export function renderTripPage(sharedTrip: SharedTrip, now: EpochMs): string {
           ${keyTime && renderKeyTime(keyTime)} ${notice && html`<p class="secondary">${notice}</p>`}
         </div>
       </section>
-      ${renderMapCard(sharedTrip, now)} ${hasVehicleDetails && renderVehicleCard(trip)}
-      ${emergencyButton}
+      ${renderMapCard(sharedTrip, now)} ${renderVehicleCard(trip)} ${emergencyButton}
     `,
     footer: html`<p>${describeExpiry(trip)}</p>
       <p>Times are in India Standard Time.</p>
