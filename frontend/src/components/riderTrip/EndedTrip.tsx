@@ -1,0 +1,116 @@
+import type { CancellationRule, Trip } from '@farelane/domain';
+import { useNavigation } from '@react-navigation/native';
+
+import { useBookAgain } from '../../hooks/useBookAgain';
+import { useCanRateTrip } from '../../hooks/useCanRateTrip';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { InfoRow } from '../ui/InfoRow';
+import { Row } from '../ui/Row';
+import { StarRating } from '../ui/StarRating';
+import { Text } from '../ui/Text';
+import { DriverCard } from './DriverCard';
+import { ReportStatusList } from './ReportStatusList';
+import { ReturnToRequestButton } from './ReturnToRequestButton';
+import { TripFacts } from './TripFacts';
+import { TripMapLayout } from './TripMapLayout';
+import { describeRefund } from './tripWording';
+
+/** After these the rider's plans may have changed, so they get the form in place of a one-tap repost. */
+const BOOK_AGAIN_RULES: CancellationRule[] = ['early', 'late', 'adminClosed'];
+
+const QUICK_ACTION = { variant: 'neutral', isCompact: true, isFlexible: true } as const;
+
+export function EndedTrip({ trip }: { trip: Trip }) {
+  const navigation = useNavigation();
+  const refund = describeRefund(trip);
+  const { cancellation, ratingStars } = trip;
+  const hasReport = trip.timeline.some(({ kind }) => kind === 'problemReported');
+  return (
+    <TripMapLayout trip={trip} footer={<EndedTripActions trip={trip} />}>
+      {cancellation?.note ? (
+        <Card variant="inset">
+          <InfoRow icon="chatbox-outline" title="The reason given" detail={cancellation.note} />
+        </Card>
+      ) : null}
+      {refund && (
+        <Banner
+          tone={trip.refundStatus === 'paid' ? 'success' : 'primary'}
+          icon="card-outline"
+          {...refund}
+        />
+      )}
+      {cancellation?.rule === 'riderAbsent' && !hasReport && (
+        <Banner
+          tone="warning"
+          title="Were you at the pickup?"
+          detail="Tell us what happened. If the driver was wrong, we can refund the rest."
+          action={{
+            label: 'Dispute this',
+            onPress: () =>
+              navigation.navigate('ReportProblem', { tripId: trip.id, category: 'absenceDispute' }),
+          }}
+        />
+      )}
+      {ratingStars !== null && (
+        <Card variant="inset">
+          <Row justify="space-between" canWrap>
+            <Text variant="label">Your rating</Text>
+            <StarRating stars={ratingStars} size={20} />
+          </Row>
+        </Card>
+      )}
+      <ReportStatusList trip={trip} />
+      {trip.status === 'completed' && <DriverCard trip={trip} />}
+      <TripFacts trip={trip} />
+    </TripMapLayout>
+  );
+}
+
+function EndedTripActions({ trip }: { trip: Trip }) {
+  const navigation = useNavigation();
+  const bookAgain = useBookAgain();
+  const canRate = useCanRateTrip(trip);
+  const { id: tripId, cancellation } = trip;
+
+  function renderPrimaryButton() {
+    if (canRate)
+      return (
+        <Button
+          label="Rate trip"
+          icon="star-outline"
+          onPress={() => navigation.navigate('RateTrip', { tripId })}
+        />
+      );
+    if (cancellation && !BOOK_AGAIN_RULES.includes(cancellation.rule))
+      return <ReturnToRequestButton trip={trip} />;
+    return <Button label="Book again" icon="repeat-outline" onPress={() => bookAgain(trip)} />;
+  }
+
+  return (
+    <>
+      {trip.paymentRef !== null && (
+        <Row gap="sm" canWrap>
+          <Button
+            {...QUICK_ACTION}
+            label="Receipt"
+            icon={canRate ? undefined : 'receipt-outline'}
+            onPress={() => navigation.navigate('Receipt', { tripId })}
+          />
+          {canRate && (
+            <Button {...QUICK_ACTION} label="Book again" onPress={() => bookAgain(trip)} />
+          )}
+          <Button
+            {...QUICK_ACTION}
+            label="Report"
+            accessibilityLabel="Report a problem"
+            icon={canRate ? undefined : 'flag-outline'}
+            onPress={() => navigation.navigate('ReportProblem', { tripId })}
+          />
+        </Row>
+      )}
+      {renderPrimaryButton()}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { formatAmount, getRefundableAmount, type Trip } from '@farelane/domain';
+
+import { useAdapters } from '../../adapters/AdaptersContext';
+import { StackScreen } from '../../components/data/StackScreen';
+import { QuoteTermsList } from '../../components/quotes/QuoteTermsList';
+import {
+  formatReceiptText,
+  listAmountLines,
+  listTripLines,
+} from '../../components/riderTrip/receipt';
+import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
+import { RouteSummary } from '../../components/trips/RouteSummary';
+import { getTripBadge } from '../../components/trips/statusBadges';
+import { Badge } from '../../components/ui/Badge';
+import { Button } from '../../components/ui/Button';
+import { Card } from '../../components/ui/Card';
+import { DetailRow } from '../../components/ui/DetailRow';
+import { Divider } from '../../components/ui/Divider';
+import { Stack } from '../../components/ui/Stack';
+import { Text } from '../../components/ui/Text';
+import { useBookAgain } from '../../hooks/useBookAgain';
+import type { ScreenProps } from '../../navigation/routes';
+
+export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
+  return (
+    <TripDocumentScreen tripId={route.params.tripId} title="Receipt">
+      {(trip) => <Receipt trip={trip} />}
+    </TripDocumentScreen>
+  );
+}
+
+function Receipt({ trip }: { trip: Trip }) {
+  const { system } = useAdapters();
+  const bookAgain = useBookAgain();
+  return (
+    <StackScreen
+      title="Receipt"
+      trailing={<Badge {...getTripBadge(trip)} />}
+      footer={
+        <>
+          <Button
+            label="Share receipt"
+            icon="share-outline"
+            onPress={() => void system.shareText(formatReceiptText(trip))}
+          />
+          <Button label="Book again" variant="text" onPress={() => bookAgain(trip)} />
+        </>
+      }
+    >
+      <Card>
+        <Stack gap="none" accessible>
+          <Text variant="detail" color="secondaryText">
+            Total paid
+          </Text>
+          <Text variant="amount">{formatAmount(getRefundableAmount(trip))}</Text>
+        </Stack>
+        <Divider />
+        {listAmountLines(trip).map((line) => (
+          <DetailRow key={line.label} {...line} />
+        ))}
+        <QuoteTermsList terms={trip.terms} />
+        {trip.paymentRef !== null && (
+          <>
+            <Divider />
+            <Stack gap="none">
+              <Text variant="detail" color="secondaryText">
+                Payment reference
+              </Text>
+              <Text variant="detailStrong" selectable>
+                {trip.paymentRef}
+              </Text>
+            </Stack>
+          </>
+        )}
+      </Card>
+      <Card>
+        <RouteSummary route={trip.contact ?? trip} />
+        <Divider />
+        {listTripLines(trip).map((line) => (
+          <DetailRow key={line.label} {...line} />
+        ))}
+      </Card>
+    </StackScreen>
+  );
+}
