@@ -1,0 +1,9 @@
+import { Text } from '../ui/Text';
+
+export function FieldGroupTitle({ title }: { title: string }) {
+  return (
+    <Text variant="label" color="secondaryText" role="heading">
+      {title}
+    </Text>
+  );
+}

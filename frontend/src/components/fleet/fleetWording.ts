@@ -1,0 +1,8 @@
+import { type Car, carTypeLabels, seatCountByCarType } from '@farelane/domain';
+
+/** "KA 01 AB 1234 · Sedan · 4 seats" */
+export const formatCarDetails = ({ plate, carType }: Car): string =>
+  `${plate} · ${carTypeLabels[carType]} · ${seatCountByCarType[carType]} seats`;
+
+export const appendBookedNote = (detail: string, isBooked: boolean): string =>
+  isBooked ? `${detail} · Booked at this time` : detail;
