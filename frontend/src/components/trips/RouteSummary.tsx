@@ -24,14 +24,14 @@ export function RouteSummary({
   const styles = useStyles();
   return (
     <Row gap="md" align="flex-start">
-      <Stack isFlexible>
+      <Stack gap="none" isFlexible>
         {(['pickup', 'dropoff'] as const).map((end) => (
           <Row key={end} gap="md" align="stretch">
             <View style={styles.rail}>
               <View style={styles[end]} />
               {end === 'pickup' ? <View style={styles.connector} /> : null}
             </View>
-            <Stack isFlexible style={end === 'pickup' ? styles.pickupText : null}>
+            <Stack gap="none" isFlexible style={end === 'pickup' ? styles.pickupText : null}>
               <Text
                 variant="bodyStrong"
                 numberOfLines={2}
