@@ -10,6 +10,9 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  trailingIcon?: IconName;
+  /** Replaces `label` for screen readers. */
+  accessibilityLabel?: string;
   /** Set on a chip that is one choice of several; omit on an action chip. */
   isSelected?: boolean;
   /** Tints an action chip that leads its row. */
@@ -23,6 +26,8 @@ export function Chip({
   label,
   onPress,
   icon,
+  trailingIcon,
+  accessibilityLabel = label,
   isSelected,
   isHighlighted,
   isDisabled,
@@ -34,7 +39,7 @@ export function Chip({
   const color = isTinted ? 'primary' : 'text';
   return (
     <Touchable
-      label={label}
+      label={accessibilityLabel}
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       isDisabled={isDisabled}
@@ -53,6 +58,7 @@ export function Chip({
       <Text variant="label" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </Touchable>
   );
 }
