@@ -1,7 +1,11 @@
 import { limits, vehicleInputSchema } from '@farelane/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { findFleetCar, toVehicleInput, type VehicleValues } from '../components/fleet/vehicleValues';
+import {
+  findFleetCar,
+  toVehicleInput,
+  type VehicleValues,
+} from '../components/fleet/vehicleValues';
 import { writeFleetCar, writeFleetDriver } from '../services/fleetWrites';
 import { useLastVehicleStore } from '../store/lastVehicleStore';
 import { showToast } from '../store/toastStore';
@@ -27,7 +31,9 @@ export function useRememberVehicle(): (values: VehicleValues) => Promise<void> {
     );
     await Promise.all([
       isNewCar && cars.length < limits.maxFleetSize && writeFleetCar(client, user.id, car),
-      isNewDriver && drivers.length < limits.maxFleetSize && writeFleetDriver(client, user.id, driver),
+      isNewDriver &&
+        drivers.length < limits.maxFleetSize &&
+        writeFleetDriver(client, user.id, driver),
     ]);
   });
 

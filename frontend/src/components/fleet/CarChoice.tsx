@@ -62,7 +62,9 @@ export function CarChoice<Values extends VehicleValues>({
         />
       )}
       {smallCarCount > 0 && (
-        <FieldMessage hint={`Too small for this trip: ${formatCount(smallCarCount, 'saved car')}`} />
+        <FieldMessage
+          hint={`Too small for this trip: ${formatCount(smallCarCount, 'saved car')}`}
+        />
       )}
       {!selectedCar && (
         <CarFields form={form} minimumCarType={minimumCarType} onFocus={() => setIsTyping(true)} />

@@ -1,0 +1,58 @@
+import {
+  formatAmount,
+  formatAmountDigits,
+  getPriceStep,
+  getQuotePriceRange,
+  type MinorUnits,
+  parseAmount,
+  region,
+} from '@farelane/domain';
+import type { FormikProps } from 'formik';
+
+import { AmountInput } from '../ui/AmountInput';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Row } from '../ui/Row';
+import type { QuoteValues } from './quoteValues';
+
+/** Price steps above the rider's offer. */
+const QUICK_STEP_COUNTS = [0, 1, 2, 4];
+
+export function PriceCard({ form, offer }: { form: FormikProps<QuoteValues>; offer: MinorUnits }) {
+  const { min, max } = getQuotePriceRange(offer);
+  const price = parseAmount(form.values.price);
+  const stepOrigin = price ?? offer;
+  const quickPrices = QUICK_STEP_COUNTS.map((count) => offer + count * getPriceStep(offer)).filter(
+    (quickPrice) => quickPrice <= max,
+  );
+  const setPriceText = (text: string) => void form.setFieldValue('price', text);
+  const setPrice = (amount: MinorUnits) =>
+    setPriceText(formatAmountDigits(Math.min(max, Math.max(min, amount))));
+
+  return (
+    <Card>
+      <AmountInput
+        label="Your quote"
+        currencySymbol={region.currencySymbol}
+        value={form.values.price}
+        onChangeText={setPriceText}
+        onBlur={() => void form.setFieldTouched('price')}
+        onDecrease={() => setPrice(stepOrigin - getPriceStep(stepOrigin - 1))}
+        onIncrease={() => setPrice(stepOrigin + getPriceStep(stepOrigin))}
+        caption={`Allowed ${formatAmount(min)} to ${formatAmount(max)}`}
+        error={form.touched.price ? form.errors.price : null}
+      />
+      <Row gap="sm" canWrap role="radiogroup" aria-label="Quick prices">
+        {quickPrices.map((quickPrice) => (
+          <Chip
+            key={quickPrice}
+            label={formatAmount(quickPrice)}
+            isSelected={quickPrice === price}
+            isFlexible
+            onPress={() => setPrice(quickPrice)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
