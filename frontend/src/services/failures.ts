@@ -32,3 +32,7 @@ export function toFailure(error: unknown): Failure {
     ? details.data
     : { reason: reasonByFirebaseCode[error.code] ?? 'unexpected' };
 }
+
+/** For a wait on the server that the phone gives up. */
+export const createUnreachableError = (message: string): Error =>
+  new FirebaseError('unavailable', message);

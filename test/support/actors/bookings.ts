@@ -3,12 +3,11 @@ import { randomUUID } from 'node:crypto';
 import {
   type CommandInput,
   type Coordinates,
-  durations,
   toCoordinates,
   type TripSecrets,
 } from '@farelane/domain';
-import { doc, setDoc } from 'firebase/firestore';
 
+import { writePing } from '../../../frontend/src/services/pingWrites';
 import { TEST_CARDS } from '../../fakes/testCards';
 import { buildQuoteInput, buildRequestInput } from '../builders/inputs';
 import { type Actor, createOperator, createRider } from './actors';
@@ -86,7 +85,5 @@ export function sendPing(
     at = Date.now(),
   }: Coordinates & { heading?: number | null; at?: number },
 ): Promise<void> {
-  const deleteAt = new Date(at + durations.pingRetention);
-  const ping = { tripId, deviceId, lat, lng, heading, at, deleteAt };
-  return setDoc(doc(operator.client.firestore, `trips/${tripId}/pings/${at}`), ping);
+  return writePing(operator.client, { tripId, deviceId, lat, lng, heading, at });
 }

@@ -1,0 +1,97 @@
+import {
+  formatDistance,
+  getDistanceKm,
+  getTripTarget,
+  isPositionStale,
+  limits,
+  type Trip,
+} from '@farelane/domain';
+import { useState } from 'react';
+
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useTripPings } from '../../hooks/useTripPings';
+import { isTrackedByThisPhone } from '../../hooks/useTripTracking';
+import { sendCommand } from '../../services/callables';
+import { getServerNow } from '../../store/clockStore';
+import { waitForPingUpload } from '../../store/pingUploader';
+import { useTrackingStore } from '../../store/tripTracker';
+import { SendButton } from '../data/SendButton';
+import { Banner } from '../ui/Banner';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { playSuccessHaptic } from '../ui/haptics';
+
+const textByCommand = {
+  reachDestination: {
+    label: 'Reached destination',
+    question: 'Are you there already?',
+    consequence: 'Location sharing pauses until the return.',
+    confirmLabel: 'Yes, we’re there',
+  },
+  endTrip: {
+    label: 'End trip',
+    question: 'End the trip here?',
+    consequence: 'An ended trip can’t be restarted.',
+    confirmLabel: 'Yes, end trip',
+  },
+};
+
+interface FinishLegButtonProps {
+  trip: Trip;
+  commandName: keyof typeof textByCommand;
+}
+
+/** Ends the drive after its pings are uploaded. Away from the destination it asks first. */
+export function FinishLegButton({ trip, commandName }: FinishLegButtonProps) {
+  const isOffline = useIsOffline();
+  const [latestPing] = useTripPings(trip);
+  const [warning, setWarning] = useState<string | null>(null);
+  const finishLeg = useAction<void, void>(async (client) => {
+    await waitForPingUpload();
+    await sendCommand(client, commandName, { tripId: trip.id });
+  });
+  const text = textByCommand[commandName];
+
+  function getDistanceWarning(): string | null {
+    const target = getTripTarget(trip);
+    const { status, latestFix } = useTrackingStore.getState();
+    const ownFix = isTrackedByThisPhone(trip) && status === 'sharing' ? latestFix : null;
+    const isPingRecent = latestPing && !isPositionStale(latestPing.at, getServerNow());
+    const position = ownFix ?? (isPingRecent ? latestPing : null);
+    if (!position) return `We can’t tell whether the car is at ${target.label}.`;
+    const distanceKm = getDistanceKm(position, target);
+    return distanceKm > limits.arrivalRadiusKm
+      ? `The car is ${formatDistance(distanceKm)} from ${target.label}.`
+      : null;
+  }
+
+  async function sendFinish(): Promise<void> {
+    const result = await finishLeg.run();
+    setWarning(null);
+    if (result.isOk) playSuccessHaptic();
+  }
+
+  function requestFinish(): void {
+    const distanceWarning = getDistanceWarning();
+    if (distanceWarning) setWarning(distanceWarning);
+    else void sendFinish();
+  }
+
+  return (
+    <>
+      {finishLeg.errorMessage ? <Banner tone="danger" title={finishLeg.errorMessage} /> : null}
+      <SendButton label={text.label} isLoading={finishLeg.isPending} onPress={requestFinish} />
+      <ConfirmSheet
+        isVisible={warning !== null}
+        onClose={() => setWarning(null)}
+        title={text.question}
+        message={`${warning} ${text.consequence}`}
+        confirmLabel={text.confirmLabel}
+        cancelLabel="Keep driving"
+        isLoading={finishLeg.isPending}
+        isDisabled={isOffline}
+        onConfirm={() => void sendFinish()}
+      />
+    </>
+  );
+}
