@@ -1,7 +1,7 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useMemo, useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -70,6 +70,12 @@ export function MapScreen({
     [topHeight, coveredHeight],
   );
 
+  // A covered screen can report an empty layout, in which the sheet loses its snap index.
+  const [sheetKey, setSheetKey] = useState(0);
+  function resetHiddenSheet({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (layout.width === 0) setSheetKey((key) => key + 1);
+  }
+
   const sheetTop = useSharedValue(windowHeight);
   const floatingButtonStyle = useAnimatedStyle(() => {
     const translateY = sheetTop.get() - sizes.touchTarget - spacing.lg;
@@ -83,11 +89,12 @@ export function MapScreen({
       <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
         {top}
       </View>
-      <View style={styles.sheetContainer}>
+      <View style={styles.sheetContainer} onLayout={resetHiddenSheet}>
         <Animated.View style={[styles.floatingButton, floatingButtonStyle]}>
           {floatingButton}
         </Animated.View>
         <BottomSheet
+          key={sheetKey}
           {...sheetAppearance}
           index={1}
           snapPoints={snapPoints}
