@@ -117,6 +117,7 @@ export function PinPicker({
             <PinName name={name} lookup={nearestPlace} isMoving={isMoving} />
             <TextField
               label="Building and street (optional)"
+              placeholder="Helps the driver find the door"
               value={address}
               onChangeText={setAddress}
               error={addressError}

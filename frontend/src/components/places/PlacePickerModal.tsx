@@ -42,7 +42,7 @@ function PlacePicker({ title, onSelect, onClose }: Omit<PlacePickerModalProps, '
   }
 
   return (
-    <FullScreenModal onBack={isPinning ? showSearch : onClose}>
+    <FullScreenModal label={title} onBack={isPinning ? showSearch : onClose}>
       {isPinning ? (
         <PinPicker
           title={title}

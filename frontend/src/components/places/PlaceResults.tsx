@@ -53,7 +53,7 @@ export function PlaceResults({ search, onSelect }: PlaceResultsProps) {
   if (places.length === 0 && !search.isCurrent) return <ResultsSkeleton />;
   if (places.length === 0) {
     return (
-      <Stack>
+      <Stack padding="sm">
         <EmptyState
           illustration={<EmptyIllustration icon="search-outline" />}
           title="No places found"

@@ -49,7 +49,9 @@ function RouteField({ end, editor }: { end: RouteEnd; editor: RouteEditor }) {
   const text = isTyping ? query : placeName;
   const name = routeEndLabels[end];
   const isCurrentLocation = !isTyping && place?.kind === 'currentLocation';
-  const pickupPlaceholder = location.isLocating ? 'Finding your location…' : 'Where from?';
+  const pickupPlaceholder = location.isLocating
+    ? 'Finding your location…'
+    : 'Area, airport or landmark';
 
   function renderButton() {
     if (isActive && text !== '') {

@@ -10,10 +10,11 @@ type RoutePinModalProps = Omit<ComponentProps<typeof PinPicker>, 'title' | 'pinC
 
 /** The pin picker for one end of a trip. Open while it is mounted. */
 export function RoutePinModal({ end, ...pickerProps }: RoutePinModalProps) {
+  const title = `${routeEndLabels[end]} pin`;
   return (
-    <FullScreenModal onBack={pickerProps.onBack}>
+    <FullScreenModal label={title} onBack={pickerProps.onBack}>
       <PinPicker
-        title={`${routeEndLabels[end]} pin`}
+        title={title}
         pinColor={end === 'pickup' ? 'success' : 'danger'}
         {...pickerProps}
       />

@@ -74,6 +74,6 @@ export function CarFields({ tripForm: { form, changeValues } }: { tripForm: Trip
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  card: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
   name: { marginTop: spacing.xs, letterSpacing: -0.2 },
 });

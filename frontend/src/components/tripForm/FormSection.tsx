@@ -1,8 +1,6 @@
-import { type ReactNode, use, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
-import { spacing } from '../../constants/theme';
-import { SheetScrollContext } from '../ui/sheetScrollContext';
+import { ScrollTarget } from './ScrollTarget';
 import type { TripFormState } from './useTripForm';
 
 interface FormSectionProps {
@@ -13,17 +11,6 @@ interface FormSectionProps {
 
 /** Scrolls into view when Send request stops at one of its `fields`. */
 export function FormSection({ tripForm: { rejection }, fields, children }: FormSectionProps) {
-  const viewRef = useRef<View>(null);
-  const scrollToView = use(SheetScrollContext);
-  const ownRejection = rejection && fields.includes(rejection.field) ? rejection : null;
-  useEffect(() => {
-    if (ownRejection && viewRef.current) scrollToView(viewRef.current);
-  }, [ownRejection, scrollToView]);
-  return (
-    <View ref={viewRef} collapsable={false} style={styles.section}>
-      {children}
-    </View>
-  );
+  const isRejected = rejection !== null && fields.includes(rejection.field);
+  return <ScrollTarget trigger={isRejected ? rejection : null}>{children}</ScrollTarget>;
 }
-
-const styles = StyleSheet.create({ section: { gap: spacing.sm } });

@@ -5,10 +5,14 @@ import {
   type RouteEstimate,
   toCoordinates,
 } from '@farelane/domain';
+import { useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { MapMarker, MapPadding } from '../../adapters/types';
 import type { PlannedRoute } from '../../store/tripDraftStore';
+
+/** On a lower map the distance label would cover the markers. The route bar shows the distance too. */
+const MIN_LABELLED_MAP_HEIGHT = 140;
 
 interface PlannedRouteMapProps {
   route: PlannedRoute;
@@ -18,6 +22,7 @@ interface PlannedRouteMapProps {
 
 export function PlannedRouteMap({ route, estimate, padding }: PlannedRouteMapProps) {
   const { MapView } = useAdapters();
+  const visibleHeight = useWindowDimensions().height - padding.top - padding.bottom;
   const from = toCoordinates(route.pickup);
   const to = toCoordinates(route.dropoff);
   const [, apex = from] = getArcPoints(from, to, 2);
@@ -25,8 +30,8 @@ export function PlannedRouteMap({ route, estimate, padding }: PlannedRouteMapPro
     { id: 'pickup', kind: 'pickup', position: from },
     { id: 'dropoff', kind: 'dropoff', position: to },
   ];
-  if (estimate) {
-    const label = `About ${formatDistance(estimate.distanceKm)}`;
+  if (estimate && visibleHeight >= MIN_LABELLED_MAP_HEIGHT) {
+    const label = `≈ ${formatDistance(estimate.distanceKm)}`;
     markers.push({ id: 'distance', kind: 'label', position: apex, label });
   }
   return (

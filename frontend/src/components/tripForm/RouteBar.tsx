@@ -28,27 +28,27 @@ export function RouteBar({ route, estimate, isRoundTrip }: RouteBarProps) {
     <FloatingBar
       leading={<IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />}
     >
+      <Stack gap="none" justify="center" style={styles.summary}>
+        <Row gap="xs">
+          <Text variant="label" {...textProps}>
+            {route.pickup.label}
+          </Text>
+          <Icon name="arrow-forward" size={14} color="secondaryText" />
+          <Text variant="label" {...textProps}>
+            {route.dropoff.label}
+          </Text>
+        </Row>
+        {estimateText && (
+          <Text variant="detail" color="secondaryText" {...textProps}>
+            {estimateText}
+          </Text>
+        )}
+      </Stack>
       <Touchable
-        label={['Edit places', formatRoute(route), estimateText].filter(Boolean).join(', ')}
+        label={`Edit places, ${formatRoute(route)}`}
         onPress={() => navigation.navigate('AddressSearch')}
-        style={styles.button}
+        style={[StyleSheet.absoluteFill, styles.button]}
       >
-        <Stack gap="none" isFlexible>
-          <Row gap="xs">
-            <Text variant="label" {...textProps}>
-              {route.pickup.label}
-            </Text>
-            <Icon name="arrow-forward" size={14} color="secondaryText" />
-            <Text variant="label" {...textProps}>
-              {route.dropoff.label}
-            </Text>
-          </Row>
-          {estimateText && (
-            <Text variant="detail" color="secondaryText" {...textProps}>
-              {estimateText}
-            </Text>
-          )}
-        </Stack>
         <Icon name="create-outline" color="secondaryText" />
       </Touchable>
     </FloatingBar>
@@ -56,12 +56,7 @@ export function RouteBar({ route, estimate, isRoundTrip }: RouteBarProps) {
 }
 
 const styles = StyleSheet.create({
-  button: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingRight: spacing.sm,
-  },
+  summary: { minHeight: sizes.touchTarget, paddingRight: spacing.xxxl },
+  button: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: spacing.sm },
   text: { flexShrink: 1 },
 });

@@ -20,6 +20,7 @@ import { PlannedRouteMap } from './PlannedRouteMap';
 import { PriceField } from './PriceField';
 import { RouteBar } from './RouteBar';
 import { ScheduleFields } from './ScheduleFields';
+import { ScrollTarget } from './ScrollTarget';
 import { SendFooter } from './SendFooter';
 import { useTripForm } from './useTripForm';
 
@@ -56,20 +57,24 @@ export function TripForm({ route }: { route: PlannedRoute }) {
       footer={<SendFooter tripForm={tripForm} />}
     >
       {earlierRequest && (
-        <Banner
-          tone="success"
-          title="Your request was sent"
-          detail="It reached us although the connection dropped. Sending changes posts a second request."
-          action={{ label: 'See quotes', onPress: () => openQuoteBoard(earlierRequest.id) }}
-        />
+        <ScrollTarget trigger={earlierRequest.id}>
+          <Banner
+            tone="success"
+            title="Your request was sent"
+            detail="It reached us although the connection dropped. Sending changes posts a second request."
+            action={{ label: 'See quotes', onPress: () => openQuoteBoard(earlierRequest.id) }}
+          />
+        </ScrollTarget>
       )}
       {routeError && (
-        <Banner
-          tone="danger"
-          title="This route can’t be booked"
-          detail={routeError}
-          action={{ label: 'Change places', onPress: () => navigation.navigate('AddressSearch') }}
-        />
+        <ScrollTarget trigger={routeError}>
+          <Banner
+            tone="danger"
+            title="This route can’t be booked"
+            detail={routeError}
+            action={{ label: 'Change places', onPress: () => navigation.navigate('AddressSearch') }}
+          />
+        </ScrollTarget>
       )}
       {!routeError && isArea(route.pickup.kind) && (
         <PinInvitation areaName={route.pickup.label} onPress={() => setPinnedEnd('pickup')} />
