@@ -34,7 +34,7 @@ function useUnexpiredRequests(requests: RequestPreview[]): RequestPreview[] {
     (request) => getRequestStatus(request, checkedAt) === 'open',
   );
   const nextExpiresAt = Math.min(...openRequests.map(({ expiresAt }) => expiresAt));
-  if (useHasPassed(nextExpiresAt)) setCheckedAt(nextExpiresAt);
+  if (useHasPassed(nextExpiresAt)) setCheckedAt(getServerNow());
   return openRequests;
 }
 

@@ -17,6 +17,7 @@ import { MapScreen } from '../../components/ui/MapScreen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { sizes, spacing } from '../../constants/theme';
 import { useLiveData } from '../../hooks/useLiveData';
+import { useTrackedTrip } from '../../hooks/useTripTracking';
 import { useOperatorProfile } from '../../hooks/useUser';
 import type { OperatorDrawerRoutes } from '../../navigation/routes';
 import { getActiveTripsSource } from '../../services/sources/tripSources';
@@ -30,9 +31,9 @@ export function OperatorHomeScreen({ navigation }: DrawerScreenProps<OperatorDra
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
   const feed = useRequestFeed(filters);
   const trips = useLiveData(getActiveTripsSource('operator', profile.userId));
-  const runningTrip = trips.data?.find(
-    ({ status }) => status === 'enRoute' || status === 'inProgress',
-  );
+  const runningTrip =
+    useTrackedTrip() ??
+    trips.data?.find(({ status }) => status === 'enRoute' || status === 'inProgress');
 
   const top = (
     <>
