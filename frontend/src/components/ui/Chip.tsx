@@ -52,6 +52,7 @@ export function Chip({
         isTinted ? styles.tinted : { backgroundColor: fill },
         isSelected && styles.selected,
         isFlexible && styles.flexible,
+        trailingIcon && styles.narrowGap,
       ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
@@ -80,5 +81,6 @@ const useStyles = createStyles(({ colors }) => ({
   tinted: { backgroundColor: colors.primaryTint },
   selected: { borderColor: colors.primary },
   flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
+  narrowGap: { gap: spacing.xs },
   label: { flexShrink: 1 },
 }));
