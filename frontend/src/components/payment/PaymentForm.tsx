@@ -69,19 +69,19 @@ export function PaymentForm({ trip }: { trip: Trip }) {
         )
       }
     >
-      {failure && !payment.isPending && (
-        <Banner
-          tone="danger"
-          title={titleByReason[failure.reason] ?? 'We couldn’t confirm your payment'}
-          detail={getFailureMessage(failure)}
-        />
-      )}
       <FareCard trip={trip} />
       {CardForm ? (
         <Card>
           <Text variant="bodyStrong" role="heading">
             Pay by card
           </Text>
+          {failure && !payment.isPending && (
+            <Banner
+              tone="danger"
+              title={titleByReason[failure.reason] ?? 'We couldn’t confirm your payment'}
+              detail={getFailureMessage(failure)}
+            />
+          )}
           <CardForm ref={cardForm} isDisabled={payment.isPending} />
         </Card>
       ) : (

@@ -1,11 +1,15 @@
 import type { RequestStatus, TripRequest } from '@farelane/domain';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { CarIllustration } from '../illustrations/CarIllustration';
 import { EmptyIllustration } from '../illustrations/EmptyIllustration';
 import { WaitingIllustration } from '../illustrations/WaitingIllustration';
 import { EmptyState } from '../ui/EmptyState';
+
+/** On a shorter window the pulse would push the text off the screen. */
+const MIN_HEIGHT_FOR_PULSE = 700;
 
 /** A board without quotes. */
 export function BoardEmptyState({
@@ -16,15 +20,20 @@ export function BoardEmptyState({
   status: RequestStatus;
 }) {
   const isOffline = useIsOffline();
+  const hasSpace = useWindowDimensions().height >= MIN_HEIGHT_FOR_PULSE;
   if (status === 'booked') return null;
-  const arrivalNote = isOffline
-    ? 'New quotes appear when you’re back online.'
-    : 'We’ll tell you when one arrives.';
+  const arrivalNote = isOffline ? 'Reconnect to see new ones.' : 'We’ll tell you when one arrives.';
   return (
-    <View style={styles.container}>
+    <View style={hasSpace && styles.container}>
       {status === 'open' && (
         <EmptyState
-          illustration={<WaitingIllustration carType={request.carType} />}
+          illustration={
+            hasSpace ? (
+              <WaitingIllustration carType={request.carType} />
+            ) : (
+              <CarIllustration carType={request.carType} width={168} />
+            )
+          }
           title="Waiting for quotes"
           detail={`${arrivalNote} Nothing is booked until you accept a quote.`}
         />
@@ -47,4 +56,4 @@ export function BoardEmptyState({
   );
 }
 
-const styles = StyleSheet.create({ container: { paddingTop: spacing.xxl } });
+const styles = StyleSheet.create({ container: { paddingTop: spacing.xxxl } });

@@ -52,7 +52,7 @@ export function CancellationTermsList({
               ? `Cancelling costs ${lateFee}`
               : `From ${formatTime(freeUntil)}, cancelling costs ${lateFee}`
           }
-          detail={`You get ${formatAmount(lateRefund)} back, or all of it if the operator cancels`}
+          detail={`You get ${formatAmount(lateRefund)} back`}
         />
       )}
     </Stack>

@@ -21,7 +21,7 @@ export function DeclinesBanner({ requestId, onRaiseOffer }: DeclinesBannerProps)
       tone="warning"
       icon="trending-up-outline"
       title={title}
-      detail={`${tooLowCount} said your offer is too low. Raise it and they’ll see your request again.`}
+      detail={`${tooLowCount === declines.length ? 'They' : tooLowCount} said your offer is too low. Raise it and they’ll see your request again.`}
       action={{ label: 'Offer more', onPress: onRaiseOffer }}
     />
   );

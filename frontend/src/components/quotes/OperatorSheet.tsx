@@ -62,7 +62,7 @@ function Reviews({ reviews }: { reviews: OperatorReviews }) {
       <Card variant="inset" gap="sm">
         <DetailRow label="Completed trips" value={String(reviews.completedTripCount)} />
         {cancellationPercent !== null && (
-          <DetailRow label="Cancelled or missed" value={`${cancellationPercent}%`} />
+          <DetailRow label="Cancelled" value={`${cancellationPercent}%`} />
         )}
       </Card>
       {reviews.recentComments.length > 0 && <SectionHeader title="Recent comments" />}

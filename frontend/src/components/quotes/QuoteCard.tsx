@@ -1,4 +1,10 @@
-import { formatAmount, getMaxTotal, type MinorUnits, type Quote } from '@farelane/domain';
+import {
+  formatAmount,
+  getMaxTotal,
+  listExtraCharges,
+  type MinorUnits,
+  type Quote,
+} from '@farelane/domain';
 import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -47,8 +53,12 @@ export const QuoteCard = memo(function QuoteCard({
   const isAccepted = quote.status === 'accepted';
   const canAccept = quote.status === 'sent' && isRequestOpen;
   const isLost = !isAccepted && !canAccept;
+  const hasSpaceForDrawing =
+    width / fontScale >= MIN_WIDTH_FOR_DRAWING && listExtraCharges(quote.terms).length <= 1;
   const textColor = isLost ? 'secondaryText' : 'text';
-  const ratingLabel = operator.ratingCount === 0 ? 'new' : `rated ${operator.ratingAvg.toFixed(1)}`;
+  const { ratingAvg, ratingCount } = operator;
+  const ratingLabel =
+    ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount} ratings)`;
 
   return (
     <Card>
@@ -58,12 +68,10 @@ export const QuoteCard = memo(function QuoteCard({
           onPress={() => onOpenOperator(quote)}
           style={styles.operator}
         >
-          <Row gap="xs">
-            <Text variant="bodyStrong" color={textColor} numberOfLines={2} style={styles.name}>
-              {companyName}
-            </Text>
+          <Text variant="bodyStrong" color={textColor} numberOfLines={3}>
+            {`${companyName}\u00a0`}
             <Icon name="chevron-forward" size={14} color="secondaryText" />
-          </Row>
+          </Text>
           <OperatorRating operator={operator} />
         </Touchable>
         <Stack gap="none" align="flex-end" accessible>
@@ -77,7 +85,7 @@ export const QuoteCard = memo(function QuoteCard({
       </Row>
       <Divider />
       <Row gap="sm">
-        {width / fontScale >= MIN_WIDTH_FOR_DRAWING && (
+        {hasSpaceForDrawing && (
           <View style={isLost && styles.dimmed}>
             <CarIllustration carType={quote.carType} width={68} />
           </View>
@@ -136,6 +144,6 @@ function QuoteFacts({ quote, isLost }: { quote: Quote; isLost: boolean }) {
 
 const styles = StyleSheet.create({
   operator: { flex: 1, minHeight: sizes.touchTarget, gap: 2, paddingTop: 5 },
-  name: { flexShrink: 1 },
+
   dimmed: { opacity: opacities.disabled },
 });

@@ -8,7 +8,7 @@ export function RequestSummaryCard({ request }: { request: TripRequest }) {
   const facts = [
     formatDateTime(request.pickupAt),
     carTypeLabels[request.carType],
-    formatCount(request.passengers, 'passenger'),
+    formatCount(request.passengers, 'passenger').replace(' ', '\u00a0'),
   ];
   return (
     <Card gap="sm">

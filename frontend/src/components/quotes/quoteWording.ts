@@ -33,7 +33,7 @@ export function formatReliability(operator: OperatorSummary): string {
   const cancellationPercent = getCancellationPercent(operator);
   return cancellationPercent === null
     ? 'No completed trips'
-    : `${formatCount(operator.completedTripCount, 'trip')} · ${cancellationPercent}% cancelled`;
+    : `${formatCount(operator.completedTripCount, 'trip')} · ${cancellationPercent}%\u00a0cancelled`;
 }
 
 /** "₹150 below" or "₹100 above"; null when the quote equals the offer. */

@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Row';
 import { CancelTripSheet } from './CancelTripSheet';
 import { CheckPlateSheet } from './CheckPlateSheet';
+import { CodeLockNotice } from './CodeLockNotice';
 import { DriverCard } from './DriverCard';
 import { PickupCodeCard } from './PickupCodeCard';
 import { PickupNotices } from './PickupNotices';
@@ -31,6 +32,9 @@ export function ActiveTrip({ trip }: { trip: Trip }) {
   const isUnpaid = trip.status === 'awaitingPayment';
   const canCancel = isUnpaid || isAwaitingPickup(trip);
   const needsPlateCheck = trip.status === 'enRoute' && trip.vehicleConfirmedAt === null;
+
+  // The card that the rider needs next comes first, where a small screen shows it.
+  const isCodeNext = trip.status === 'enRoute' && (!needsPlateCheck || trip.codeLockCount > 0);
 
   function reportMismatch() {
     if (getCancellationTerms(trip, 'wrongVehicle', getServerNow()))
@@ -92,8 +96,10 @@ export function ActiveTrip({ trip }: { trip: Trip }) {
         {isAwaitingPickup(trip) && (
           <PickupNotices trip={trip} onCancel={() => setSheetName('cancel')} />
         )}
+        {isAwaitingPickup(trip) && trip.codeLockCount > 0 && <CodeLockNotice trip={trip} />}
+        {isCodeNext && <PickupCodeCard trip={trip} />}
         <DriverCard trip={trip} />
-        {isAwaitingPickup(trip) && <PickupCodeCard trip={trip} />}
+        {isAwaitingPickup(trip) && !isCodeNext && <PickupCodeCard trip={trip} />}
         {canCancel && (
           <SendButton
             label="Cancel trip"

@@ -5,7 +5,7 @@ import { useLiveData } from '../../hooks/useLiveData';
 import { useUser } from '../../hooks/useUser';
 import { composeTextMessage } from '../../services/links';
 import { getTrustedContactsSource } from '../../services/sources/contactSources';
-import { Avatar } from '../ui/Avatar';
+
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 
@@ -30,7 +30,8 @@ export function ContactShareList({ message, onLeave }: ContactShareListProps) {
       {contacts.map(({ id, name, phone }) => (
         <ListRow
           key={id}
-          leading={<Avatar name={name} />}
+          icon="chatbubble-outline"
+          tone="primary"
           title={`Text ${name}`}
           detail={formatPhone(phone)}
           onPress={() => void composeTextMessage(phone, message)}

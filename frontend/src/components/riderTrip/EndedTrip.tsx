@@ -63,6 +63,14 @@ export function EndedTrip({ trip }: { trip: Trip }) {
       )}
       <ReportStatusList trip={trip} />
       {trip.status === 'completed' && <DriverCard trip={trip} />}
+      {trip.paymentRef !== null && (
+        <Button
+          label="Report a problem"
+          icon="flag-outline"
+          variant="text"
+          onPress={() => navigation.navigate('ReportProblem', { tripId: trip.id })}
+        />
+      )}
       <TripFacts trip={trip} />
     </TripMapLayout>
   );
@@ -74,6 +82,8 @@ function EndedTripActions({ trip }: { trip: Trip }) {
   const canRate = useCanRateTrip(trip);
   const { id: tripId, cancellation } = trip;
 
+  const canRepost = cancellation !== null && !BOOK_AGAIN_RULES.includes(cancellation.rule);
+
   function renderPrimaryButton() {
     if (canRate)
       return (
@@ -83,8 +93,7 @@ function EndedTripActions({ trip }: { trip: Trip }) {
           onPress={() => navigation.navigate('RateTrip', { tripId })}
         />
       );
-    if (cancellation && !BOOK_AGAIN_RULES.includes(cancellation.rule))
-      return <ReturnToRequestButton trip={trip} />;
+    if (canRepost) return <ReturnToRequestButton trip={trip} />;
     return <Button label="Book again" icon="repeat-outline" onPress={() => bookAgain(trip)} />;
   }
 
@@ -95,19 +104,12 @@ function EndedTripActions({ trip }: { trip: Trip }) {
           <Button
             {...QUICK_ACTION}
             label="Receipt"
-            icon={canRate ? undefined : 'receipt-outline'}
+            icon="receipt-outline"
             onPress={() => navigation.navigate('Receipt', { tripId })}
           />
           {canRate && (
             <Button {...QUICK_ACTION} label="Book again" onPress={() => bookAgain(trip)} />
           )}
-          <Button
-            {...QUICK_ACTION}
-            label="Report"
-            accessibilityLabel="Report a problem"
-            icon={canRate ? undefined : 'flag-outline'}
-            onPress={() => navigation.navigate('ReportProblem', { tripId })}
-          />
         </Row>
       )}
       {renderPrimaryButton()}

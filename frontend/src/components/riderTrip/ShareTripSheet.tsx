@@ -29,11 +29,14 @@ export function ShareTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
       title="Share this trip"
       footer={
         url && (
-          <Button
-            label="Share link"
-            icon="share-outline"
-            onPress={() => void system.shareText(formatShareMessage(trip, url))}
-          />
+          <>
+            <Button
+              label="Share link"
+              icon="share-outline"
+              onPress={() => void system.shareText(formatShareMessage(trip, url))}
+            />
+            <ReplaceLinkButton tripId={trip.id} />
+          </>
         )
       }
     >
@@ -44,7 +47,6 @@ export function ShareTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
         <>
           <LinkButtons url={url} />
           <ContactShareList message={formatShareMessage(trip, url)} onLeave={onClose} />
-          <ReplaceLinkButton tripId={trip.id} />
         </>
       ) : (
         <LoadingState loadable={shareUrl} skeleton={<CardListSkeleton cardCount={1} />} />

@@ -110,14 +110,14 @@ export function describeStage(trip: Trip, now: EpochMs): TripStatusText {
     case 'stay':
       return {
         title: `You’ve reached ${trip.dropoff.label}`,
-        detail: `Return · ${formatDayAndTime(trip.returnAt ?? now, now)}. Tracking resumes then.`,
+        detail: `Tracking is paused until your return · ${formatDayAndTime(trip.returnAt ?? now, now)}`,
       };
     case 'return':
       return { title: 'You’re on your way back', detail: `To ${trip.pickup.label}` };
     case 'completed':
       return {
         title: 'Trip completed',
-        detail: `${formatRoute(trip)} · ${formatDayAndTime(trip.endedAt ?? now, now)}`,
+        detail: `Ended · ${formatDayAndTime(trip.endedAt ?? now, now)}`,
       };
     case 'cancelled':
       return cancellationTextByRule[trip.cancellation?.rule ?? 'adminClosed'];
@@ -149,24 +149,27 @@ export function describeLiveStatus(
   };
 }
 
-const ONE_WAY_STEPS = ['Confirmed', 'On the way', 'On trip', 'Completed'];
-const ROUND_TRIP_STEPS = ['Booked', 'Pickup', 'On trip', 'Return', 'Completed'];
+const STEPS = ['Confirmed', 'On the way', 'On trip', 'Completed'];
+const ROUND_TRIP_STEPS = ['Picked up', 'On trip', 'Return', 'Completed'];
 
 /** Null for a trip that is unpaid or cancelled. */
 export function getTripProgress(trip: Trip): { steps: string[]; currentIndex: number } | null {
   const stage = getTripStage(trip);
   if (stage === 'awaitingPayment' || stage === 'cancelled') return null;
-  const steps = trip.tripType === 'round' ? ROUND_TRIP_STEPS : ONE_WAY_STEPS;
+  // Five labels do not fit a small phone, so a started round trip shows its remaining steps.
+  if (trip.tripType === 'round' && trip.status === 'inProgress') {
+    return { steps: ROUND_TRIP_STEPS, currentIndex: stage === 'return' ? 2 : 1 };
+  }
   const indexByStage = {
     scheduled: 0,
     driverOnTheWay: 1,
     driverArrived: 1,
     outbound: 2,
     stay: 2,
-    return: 3,
-    completed: steps.length - 1,
+    return: 2,
+    completed: 3,
   };
-  return { steps, currentIndex: indexByStage[stage] };
+  return { steps: STEPS, currentIndex: indexByStage[stage] };
 }
 
 /** Null when nothing is refunded. */

@@ -37,14 +37,11 @@ function Receipt({ trip }: { trip: Trip }) {
       title="Receipt"
       trailing={<Badge {...getTripBadge(trip)} />}
       footer={
-        <>
-          <Button
-            label="Share receipt"
-            icon="share-outline"
-            onPress={() => void system.shareText(formatReceiptText(trip))}
-          />
-          <Button label="Book again" variant="text" onPress={() => bookAgain(trip)} />
-        </>
+        <Button
+          label="Share receipt"
+          icon="share-outline"
+          onPress={() => void system.shareText(formatReceiptText(trip))}
+        />
       }
     >
       <Card>
@@ -80,6 +77,12 @@ function Receipt({ trip }: { trip: Trip }) {
           <DetailRow key={line.label} {...line} />
         ))}
       </Card>
+      <Button
+        label="Book again"
+        icon="repeat-outline"
+        variant="secondary"
+        onPress={() => bookAgain(trip)}
+      />
     </StackScreen>
   );
 }

@@ -18,10 +18,12 @@ import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
 import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
 import { Banner } from '../../components/ui/Banner';
+import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import type { IconName } from '../../components/ui/Icon';
+import { InfoRow } from '../../components/ui/InfoRow';
 import { RadioList } from '../../components/ui/RadioList';
-import { Text } from '../../components/ui/Text';
+
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNewId } from '../../hooks/useNewId';
@@ -104,9 +106,13 @@ function ReportForm({
         </>
       }
     >
-      <Text color="secondaryText">
-        {formatRoute(trip)} · {formatDateTime(trip.pickupAt)}
-      </Text>
+      <Card variant="inset">
+        <InfoRow
+          icon="car-outline"
+          title={formatRoute(trip)}
+          detail={formatDateTime(trip.pickupAt)}
+        />
+      </Card>
       {isTripActive(trip) && (
         <Banner
           tone="warning"
