@@ -9,12 +9,10 @@ export function ConnectionStrip({ isFloating }: { isFloating?: boolean }) {
   const isOffline = useConnectionStore((state) => state.isOffline);
   const lastSyncedAt = useConnectionStore((state) => state.lastSyncedAt);
   if (!isOffline) return null;
+  const detail = lastSyncedAt === null ? 'Retry' : `Updated ${formatTime(lastSyncedAt)} · Retry`;
   return (
-    <Touchable role="button" label="You’re offline. Retry" onPress={requestConnectionCheck}>
-      <OfflineStrip
-        isFloating={isFloating}
-        detail={lastSyncedAt === null ? 'Retry' : `Updated ${formatTime(lastSyncedAt)} · Retry`}
-      />
+    <Touchable role="button" label={`You’re offline. ${detail}`} onPress={requestConnectionCheck}>
+      <OfflineStrip isFloating={isFloating} detail={detail} />
     </Touchable>
   );
 }

@@ -72,7 +72,13 @@ function VisibleSheet({
 
   return (
     // A native modal confines screen readers to the sheet and receives Android's back button.
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={dismissSheet}>
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={dismissSheet}
+    >
       <GestureHandlerRootView
         style={styles.root}
         onLayout={measureScreen}

@@ -1,6 +1,7 @@
 import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import { radii, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
+import { SheetBackground } from './SheetBackground';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 
@@ -13,6 +14,7 @@ export function useSheetAppearance() {
     accessibilityRole: null,
     accessibilityLabel: null,
     enableDynamicSizing: false,
+    backgroundComponent: SheetBackground,
     backgroundStyle: styles.background,
     handleStyle: styles.handle,
     handleIndicatorStyle: styles.indicator,

@@ -1,0 +1,9 @@
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
+
+/** The library's own background reads as a slider that screen readers cannot adjust. */
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+const styles = StyleSheet.create({ background: { pointerEvents: 'none' } });
