@@ -31,8 +31,10 @@ export async function takeScreenshot(
   variant: Variant,
   filePath: string,
 ): Promise<void> {
-  await page.setViewportSize(variant.viewport);
   await page.emulateMedia({ colorScheme: variant.colorScheme });
+  // A render that reads the new scheme before the next frame suppresses its change event.
+  await page.evaluate('new Promise(requestAnimationFrame)');
+  await page.setViewportSize(variant.viewport);
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.screenshot({ path: filePath, caret: 'hide' });
 }
