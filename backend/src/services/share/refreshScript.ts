@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@farelane/domain';
 
-const REFRESH_INTERVAL_MS = 4 * SECOND_MS;
+export const REFRESH_INTERVAL_MS = 4 * SECOND_MS;
 const REFRESH_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
