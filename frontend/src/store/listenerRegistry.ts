@@ -39,18 +39,24 @@ function createSharedListener<Data>({ firestore }: FirebaseClient, source: Sourc
     subscribers.forEach((onChange) => onChange());
   }
 
+  /** Only the server's answer ends a failure; a restarted listener first repeats its cached data. */
+  function handleSynced(): void {
+    failureCount = 0;
+    markOnline();
+    if (state.failure) setState({ data: state.data, failure: null });
+  }
+
   function restart(): void {
     clearTimeout(timers.retry);
     unsubscribe?.();
     unsubscribe = source.subscribe(firestore, {
       onData: (data) => {
-        failureCount = 0;
         if (source.isPersisted) cacheSnapshot(source.key, data);
-        setState({ data, failure: null });
+        setState({ data, failure: state.failure });
       },
       onSyncChange: (isSynced) => {
         clearTimeout(timers.outOfSync);
-        if (isSynced) markOnline();
+        if (isSynced) handleSynced();
         else timers.outOfSync = setTimeout(requestConnectionCheck, OUT_OF_SYNC_TIMEOUT_MS);
       },
       onError: (error) => {
