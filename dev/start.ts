@@ -3,6 +3,9 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { createServiceContext } from '../backend/src/functions/createServiceContext';
+import { createSmtpGateway } from '../backend/src/gateways/mailGateway';
+import { developmentGateways } from './backend/gateways';
 import { findSignInCode, type InboxMessage } from './inbox/inboxPage';
 import { getAdminEnvironment, getFunctionsUrl, startBackend } from './runner/backend';
 import { waitForExit } from './runner/childProcess';
@@ -15,6 +18,8 @@ import { startMetroServers } from './runner/metro';
 import { assertPortsFree, DEV_APP_PORTS, DEV_BACKEND_PORTS as ports } from './runner/ports';
 import { assertEmulatorPrerequisites } from './runner/prerequisites';
 import { printSection, printTestCards, printTestLogins } from './runner/summary';
+import { seedDatabase } from './seed/seedDatabase';
+import { startSimulation } from './simulation/startSimulation';
 
 const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, '.dev-data');
 
@@ -49,17 +54,24 @@ runScript(async (lifecycle) => {
     onMessage: printSignInCode,
   });
   lifecycle.onStop(() => console.log('\nStopping...'));
-  startDeadlineTimer(lifecycle, getFunctionsUrl(ports));
   const exits = [waitForExit('The Firebase CLI', backend.exitCode)];
 
   if (hasApp) {
     exits.push(...startMetroServers(lifecycle, publicHost, flags.lan));
+    const context = createServiceContext(developmentGateways);
+    await seedDatabase(context);
+    if (!flags['no-simulation']) {
+      const mail = createSmtpGateway(backend.smtpUrl, 'simulation@example.test');
+      await startSimulation(lifecycle, { context, ports, mail });
+    }
     printSection('App', [
       ['Browser preview', getUrl(DEV_APP_PORTS.preview)],
       ['Metro, for a phone', getUrl(DEV_APP_PORTS.metro)],
     ]);
     printTestLogins();
   }
+  // Started after the seed, whose back-dated requests it would otherwise expire.
+  startDeadlineTimer(lifecycle, getFunctionsUrl(ports));
   printTestCards();
   printSection('Backend', [
     ['Inbox', getUrl(ports.inbox)],

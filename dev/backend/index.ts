@@ -1,18 +1,12 @@
 import './disableMetadataProbe';
 
 import { FUNCTIONS_REGION } from '@farelane/domain';
-import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 
 import { createFunctions } from '../../backend/src/functions/createFunctions';
-import { createFakePaymentGateway } from '../../test/fakes/fakePaymentGateway';
-import { createFakePushGateway } from './fakePushGateway';
-import { createFirestoreLedgerStore } from './firestoreLedgerStore';
+import { developmentGateways } from './gateways';
 
-const functions = createFunctions({
-  payment: createFakePaymentGateway(createFirestoreLedgerStore(getFirestore)),
-  push: createFakePushGateway(),
-});
+const functions = createFunctions(developmentGateways);
 
 export const { requestCode, verifyCode, searchAddress, routeDistance, runCommand, serveSharePage } =
   functions;

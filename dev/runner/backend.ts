@@ -42,7 +42,7 @@ async function writeDotenvFile(filePath: string, variables: Record<string, strin
 export async function startBackend(
   lifecycle: Lifecycle,
   { rebuildOnChange, onMessage, ...emulatorOptions }: BackendOptions,
-): Promise<{ exitCode: Promise<number> }> {
+): Promise<{ exitCode: Promise<number>; smtpUrl: string }> {
   const { runDirectory, host, ports } = emulatorOptions;
   const { smtpUrl } = await startInbox(lifecycle, ports.inbox, host, onMessage);
   await startShareProxy(lifecycle, getFunctionsUrl(ports), ports.share, host);
@@ -59,8 +59,9 @@ export async function startBackend(
   await writeDotenvFile(path.join(outputDirectory, '.env.local'), parameters);
   await writeDotenvFile(path.join(outputDirectory, '.secret.local'), secrets);
 
-  return startEmulators(lifecycle, {
+  const { exitCode } = await startEmulators(lifecycle, {
     ...emulatorOptions,
     emulatorNames: ['auth', 'firestore', 'functions'],
   });
+  return { exitCode, smtpUrl };
 }

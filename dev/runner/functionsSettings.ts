@@ -1,10 +1,12 @@
 /** High enough that neither a developer nor a test run meets a sign-in cap. */
 const CODE_LIMIT = '100000';
 
+export const DEVELOPMENT_SIGN_IN_SECRET = 'development-only-sign-in-secret-0123456789';
+
 /** The development values of the settings in backend/src/settings.ts. */
 export function getFunctionsSettings(smtpUrl: string) {
   return {
-    secrets: { SMTP_URL: smtpUrl, SIGN_IN_SECRET: 'development-only-sign-in-secret-0123456789' },
+    secrets: { SMTP_URL: smtpUrl, SIGN_IN_SECRET: DEVELOPMENT_SIGN_IN_SECRET },
     parameters: {
       MAIL_FROM: 'Farelane <sign-in@example.test>',
       SMS_ADDRESS_TEMPLATE: '{phone}@sms.example.test',
