@@ -9,7 +9,7 @@ type Consequence = ComponentProps<typeof InfoRow>;
 
 const removedForEveryone: Consequence[] = [
   { icon: 'person-outline', title: 'Your sign-in, name and phone number' },
-  { icon: 'location-outline', title: 'Exact addresses, trip locations and share links' },
+  { icon: 'location-outline', title: 'Addresses, locations and share links' },
   { icon: 'chatbox-outline', title: 'Notes, comments, notifications and drafts' },
 ];
 

@@ -10,9 +10,6 @@ interface FormErrorProps {
 export function FormError({ form, message }: FormErrorProps) {
   const hasFieldErrors = form.submitCount > 0 && !form.isValid;
   return (
-    <FieldMessage
-      error={hasFieldErrors ? 'Check the marked fields above.' : message}
-      align="center"
-    />
+    <FieldMessage error={hasFieldErrors ? 'Check the marked fields.' : message} align="center" />
   );
 }

@@ -32,7 +32,6 @@ export function ServiceAreaFields<Values extends BusinessValues>({
 
   function selectCentre(place: ExactPlace): void {
     changeValues({ serviceCentre: toCoordinates(place), serviceCentreLabel: place.label });
-    setIsPickerVisible(false);
   }
 
   return (

@@ -36,7 +36,7 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
   const command = useCommand('closeTrip');
   const refundableAmount = getRefundableAmount(trip);
   const canComplete = canTransitionTrip(trip.status, 'completed');
-  const form = useDraftForm({
+  const form = useDraftForm<z.infer<typeof draftSchema>>({
     draftKey: `tripClosure:${trip.id}`,
     draftSchema,
     initialValues: { outcome: canComplete ? 'completed' : 'cancelled', note: '', refundText: '' },

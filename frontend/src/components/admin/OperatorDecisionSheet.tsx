@@ -33,7 +33,7 @@ const textByStatus: Record<OperatorDecision['status'], DecisionText> = {
   suspended: {
     verb: 'Suspend',
     consequences: [
-      { icon: 'pricetag-outline', title: 'Their quotes are withdrawn, and they can’t send more' },
+      { icon: 'pricetag-outline', title: 'They can’t quote, and open quotes are withdrawn' },
       {
         icon: 'close-circle-outline',
         title: 'Trips not yet started are cancelled and fully refunded',

@@ -20,7 +20,7 @@ export function PersonRow({ name, phone, caption }: PersonRowProps) {
     <ListRow
       leading={<Avatar name={name} />}
       title={name || 'Deleted account'}
-      detail={phone ? `${caption} · ${formatPhone(phone).replace(/ /g, '\u00a0')}` : caption}
+      detail={phone ? `${caption}\n${formatPhone(phone)}` : caption}
       trailing={
         phone ? (
           <IconButton

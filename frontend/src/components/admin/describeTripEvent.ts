@@ -43,7 +43,7 @@ const causeByRule: Record<CancellationRule, string> = {
 
 function getEventDetail({ arrivalDistanceKm, cancellation }: Trip, kind: TripEventKind) {
   if (kind === 'driverArrived' && arrivalDistanceKm !== null) {
-    return `${formatDistance(arrivalDistanceKm)} from the pickup`;
+    return `Reported ${formatDistance(arrivalDistanceKm)} from the pickup`;
   }
   if (kind === 'cancelled' && cancellation) {
     const { rule, note } = cancellation;

@@ -53,7 +53,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         />
       ) : (
         <Text color="secondaryText">
-          This can’t be undone. Any payment or refund has to settle first.
+          This can’t be undone. Trips, payments and refunds must be finished first.
         </Text>
       )}
       <DeletionConsequences role={role} />

@@ -20,8 +20,8 @@ import {
 } from '../../services/sources/notificationSources';
 
 const emptyDetailByRole: Record<Role, string> = {
-  rider: 'Quotes and updates on your trips will appear here.',
-  operator: 'Accepted quotes and updates on your trips will appear here.',
+  rider: 'Quotes and trip updates appear here.',
+  operator: 'Bookings and trip updates appear here.',
 };
 
 export function NotificationsScreen() {

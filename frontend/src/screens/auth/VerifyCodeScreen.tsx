@@ -4,10 +4,10 @@ import { ResendButton } from '../../components/auth/ResendButton';
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
 import { Banner } from '../../components/ui/Banner';
+import { Button } from '../../components/ui/Button';
 import { CodeInput } from '../../components/ui/CodeInput';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
-import { Button } from '../../components/ui/Button';
 import { useCodeEntry } from '../../hooks/useCodeEntry';
 import { useCodeRequest } from '../../hooks/useCodeRequest';
 import type { ScreenProps } from '../../navigation/routes';
@@ -61,7 +61,7 @@ function ChallengeView({ navigation, route: { params: challenge } }: ScreenProps
           icon={isPhone ? 'chatbubble-outline' : 'mail-outline'}
           tone="primary"
           title={isPhone ? formatPhone(identifier.value) : identifier.value}
-          detail={`We ${isPhone ? 'texted' : 'emailed'} you a ${limits.signInCodeLength}-digit code`}
+          detail={isPhone ? 'Code sent by text' : 'Code sent by email'}
           trailing={
             <Button
               label="Change"

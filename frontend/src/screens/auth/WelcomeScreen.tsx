@@ -1,4 +1,5 @@
 import { getFieldErrors, identifierSchema, limits } from '@farelane/domain';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { ConnectionStrip } from '../../components/data/ConnectionStrip';
@@ -12,10 +13,14 @@ import { useCodeRequest } from '../../hooks/useCodeRequest';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import type { ScreenProps } from '../../navigation/routes';
 
+/** On a shorter screen the tagline would push the field’s message under the button. */
+const MIN_TAGLINE_SCREEN_HEIGHT = 620;
+
 const draftSchema = z.object({ identifier: z.string() });
 const formSchema = z.object({ identifier: identifierSchema });
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const hasTagline = useWindowDimensions().height >= MIN_TAGLINE_SCREEN_HEIGHT;
   const codeRequest = useCodeRequest();
   const form = useDraftForm({
     draftKey: 'signIn',
@@ -45,11 +50,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <Stack gap="sm" style={{ flexGrow: 1 }}>
+      <Stack gap="sm" style={styles.promise}>
         <Text variant="hero" role="heading">
           Name your price.{'\n'}Choose your cab.
         </Text>
-        <Text color="secondaryText">Travel operators quote. You pick the best.</Text>
+        {hasTagline && (
+          <Text color="secondaryText">Travel operators quote. You pick the best.</Text>
+        )}
       </Stack>
       {/* The e-mail keyboard also has digits and "+", and `username` autofills either kind. */}
       <FormTextField
@@ -71,3 +78,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ promise: { flexGrow: 1 } });
