@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -72,8 +72,11 @@ export function MapScreen({
 
   // A covered screen can report an empty layout, in which the sheet loses its snap index.
   const [sheetKey, setSheetKey] = useState(0);
-  function resetHiddenSheet({ nativeEvent: { layout } }: LayoutChangeEvent) {
-    if (layout.width === 0) setSheetKey((key) => key + 1);
+  const wasHidden = useRef(false);
+  function remountRevealedSheet({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    const isHidden = layout.width === 0;
+    if (wasHidden.current && !isHidden) setSheetKey((key) => key + 1);
+    wasHidden.current = isHidden;
   }
 
   const sheetTop = useSharedValue(windowHeight);
@@ -89,7 +92,7 @@ export function MapScreen({
       <View onLayout={measureTop} style={[styles.top, { paddingTop: insets.top + spacing.sm }]}>
         {top}
       </View>
-      <View style={styles.sheetContainer} onLayout={resetHiddenSheet}>
+      <View style={styles.sheetContainer} onLayout={remountRevealedSheet}>
         <Animated.View style={[styles.floatingButton, floatingButtonStyle]}>
           {floatingButton}
         </Animated.View>
