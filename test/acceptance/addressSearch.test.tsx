@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { type Actor, createRider } from '../support/actors/actors';
-import { choosePlace, fillField, pressButton } from '../support/app/planTrip';
+import { choosePlace } from '../support/app/planTrip';
 import { renderApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/riderSteps';
+import { fillField } from '../support/app/screenSteps';
 
 const KORAMANGALA = { lat: 12.9352, lng: 77.6245 };
 const INDIRANAGAR = { lat: 12.9719, lng: 77.6412 };

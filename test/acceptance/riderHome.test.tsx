@@ -10,8 +10,9 @@ import {
   storeExpiredRequest,
   storeSavedPlaces,
 } from '../support/actors/planning';
-import { fillField, pressButton } from '../support/app/planTrip';
 import { renderApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/riderSteps';
+import { fillField } from '../support/app/screenSteps';
 import { buildQuoteInput } from '../support/builders/inputs';
 
 let rider: Actor;

@@ -4,14 +4,10 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type Actor, createRider } from '../support/actors/actors';
 import { listDocuments, readDocument } from '../support/actors/database';
 import { HOME, storeEndedTrip, storeSavedPlaces } from '../support/actors/planning';
-import {
-  choosePlace,
-  chooseTime,
-  fillField,
-  openTripForm,
-  pressButton,
-} from '../support/app/planTrip';
+import { choosePlace, chooseTime, openTripForm } from '../support/app/planTrip';
 import { renderApp } from '../support/app/renderApp';
+import { pressButton } from '../support/app/riderSteps';
+import { fillField } from '../support/app/screenSteps';
 import { KORAMANGALA } from '../support/builders/samples';
 
 const position = { lat: KORAMANGALA.lat, lng: KORAMANGALA.lng };

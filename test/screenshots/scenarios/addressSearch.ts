@@ -33,6 +33,11 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await pressButton(page, /^Nandi Hills, /);
   await capture(page, 'location-denied-with-recent');
 
+  await page.route('**/searchAddress', (route) => route.abort());
+  await fillField(page, 'Pickup', 'Yelahanka');
+  await page.getByText('Search didn’t work').waitFor();
+  await capture(page, 'error');
+
   await page.context().setOffline(true);
   await fillField(page, 'Pickup', 'Hebbal');
   await page.getByText('Search needs a connection').waitFor();

@@ -39,6 +39,17 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await pressButton(page, /^Edit places/);
   await fillField(page, 'Drop-off', 'Mysuru Palace');
   await pressButton(page, /^Mysuru Palace, /);
+  await page.getByText(/^Fare guide/).waitFor();
+  await page.route('**/runCommand', async (route) => {
+    if (!route.request().postData()?.includes('createRequest')) return route.continue();
+    await route.fetch();
+    await route.abort();
+  });
+  await page.getByRole('switch', { name: 'Book for someone else' }).click();
+  await pressButton(page, 'Send request');
+  await page.getByText('Your request was sent').waitFor();
+  await capture(page, 'lost-reply');
+
   await page.context().setOffline(true);
   await page.getByText(/^Your draft is kept/).waitFor();
   await capture(page, 'offline');

@@ -1,7 +1,7 @@
 import { formatRoute } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { discardTripDraft, useTripDraftStore } from '../../store/tripDraftStore';
@@ -18,22 +18,24 @@ export function DraftRow() {
   if (!pickup || !dropoff) return null;
   const routeName = formatRoute({ pickup, dropoff });
   return (
-    <Card variant="inset" padding="none" style={styles.card}>
-      <ListRow
-        icon="create-outline"
-        title="Continue your draft"
-        detail={routeName}
-        onPress={() => navigation.navigate('TripForm')}
-        trailing={
-          <IconButton
-            icon="close"
-            label="Discard draft"
-            variant="plain"
-            color="secondaryText"
-            onPress={() => setIsDiscarding(true)}
-          />
-        }
-      />
+    <Card variant="inset" padding="none">
+      <View style={styles.row}>
+        <ListRow
+          icon="create-outline"
+          title="Continue your draft"
+          detail={routeName}
+          onPress={() => navigation.navigate('TripForm')}
+          trailing={
+            <IconButton
+              icon="close"
+              label="Discard draft"
+              variant="plain"
+              color="secondaryText"
+              onPress={() => setIsDiscarding(true)}
+            />
+          }
+        />
+      </View>
       <ConfirmSheet
         isVisible={isDiscarding}
         isDestructive
@@ -51,4 +53,4 @@ export function DraftRow() {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingLeft: spacing.md, paddingRight: spacing.xs } });
+const styles = StyleSheet.create({ row: { paddingLeft: spacing.md, paddingRight: spacing.xs } });

@@ -2,6 +2,7 @@ import { type EpochMs, formatInRegion, getFirstName, MINUTE_MS } from '@farelane
 import { useNavigation } from '@react-navigation/native';
 
 import type { CurrentLocation } from '../../hooks/useCurrentLocation';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { useServerNow } from '../../hooks/useServerTime';
 import { useUser } from '../../hooks/useUser';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -25,7 +26,9 @@ function describeLocation({ place, isDenied, isLocating }: CurrentLocation): str
 export function HomeBar({ location }: { location: CurrentLocation }) {
   const navigation = useNavigation();
   const { name } = useUser();
-  const greeting = getGreeting(useServerNow(MINUTE_MS));
+  const now = useServerNow(MINUTE_MS);
+  const isCompact = useIsCompactWidth();
+  const greeting = isCompact ? 'Hi' : getGreeting(now);
   return (
     <FloatingBar
       leading={

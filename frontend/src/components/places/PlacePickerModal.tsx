@@ -62,6 +62,7 @@ function PlacePicker({ title, onSelect, onClose }: Omit<PlacePickerModalProps, '
           <TextField
             label="Search for a place"
             icon="search-outline"
+            placeholder="Area, airport or landmark"
             value={query}
             onChangeText={setQuery}
             error={search.queryError}

@@ -104,6 +104,7 @@ export function SavedPlaceSheet({ target, onClose }: SavedPlaceSheetProps) {
         form={form}
         name="address"
         label="Building and street (optional)"
+        placeholder="Helps the driver find the door"
         autoComplete="street-address"
         returnKeyType="done"
       />

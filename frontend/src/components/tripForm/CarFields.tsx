@@ -6,9 +6,10 @@ import {
   limits,
   seatCountByCarType,
 } from '@farelane/domain';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { ChoiceCard } from '../ui/ChoiceCard';
 import { Row } from '../ui/Row';
@@ -16,14 +17,13 @@ import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import type { TripFormState } from './useTripForm';
 
-const MIN_WIDE_WINDOW_WIDTH = 360;
 /** Above it the names no longer fit four to a row. */
 const MAX_SINGLE_ROW_FONT_SCALE = 1.1;
 
 export function CarFields({ tripForm: { form, changeValues } }: { tripForm: TripFormState }) {
   const { carType: selectedCarType, passengers } = form.values;
-  const { width, fontScale } = useWindowDimensions();
-  const isWide = width >= MIN_WIDE_WINDOW_WIDTH;
+  const { fontScale } = useWindowDimensions();
+  const isWide = !useIsCompactWidth();
   const flexBasis = fontScale > MAX_SINGLE_ROW_FONT_SCALE ? '40%' : '20%';
 
   return (
@@ -45,16 +45,18 @@ export function CarFields({ tripForm: { form, changeValues } }: { tripForm: Trip
               isSelected={isSelected}
               isDisabled={seatCountByCarType[carType] < passengers}
               padding="none"
-              style={[styles.card, { flexBasis }]}
+              style={{ flexGrow: 1, flexBasis }}
               onPress={() => changeValues({ carType })}
             >
-              <CarIllustration carType={carType} width={isWide ? 68 : 58} />
-              <Text variant="caption" color={isSelected ? 'primary' : 'text'} style={styles.name}>
-                {carTypeLabels[carType]}
-              </Text>
-              <Text variant="detail" color="secondaryText">
-                {seats}
-              </Text>
+              <View style={styles.content}>
+                <CarIllustration carType={carType} width={isWide ? 68 : 58} />
+                <Text variant="caption" color={isSelected ? 'primary' : 'text'} style={styles.name}>
+                  {carTypeLabels[carType]}
+                </Text>
+                <Text variant="detail" color="secondaryText">
+                  {seats}
+                </Text>
+              </View>
             </ChoiceCard>
           );
         })}
@@ -74,6 +76,6 @@ export function CarFields({ tripForm: { form, changeValues } }: { tripForm: Trip
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  content: { alignItems: 'center', paddingVertical: 6 },
   name: { marginTop: spacing.xs, letterSpacing: -0.2 },
 });

@@ -1,15 +1,13 @@
 import { type EpochMs, formatDate, formatTime } from '@farelane/domain';
 import { useState } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { useAdapters } from '../../adapters/AdaptersContext';
+import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
 import { FieldMessage } from '../ui/FieldMessage';
 import { PressableField } from '../ui/PressableField';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
-
-/** Below this width an icon would push the date onto two lines. */
-const MIN_ICON_WINDOW_WIDTH = 360;
 
 interface DateTimeFieldsProps {
   name: 'Pickup' | 'Return';
@@ -31,7 +29,7 @@ export function DateTimeFields({
   onChange,
 }: DateTimeFieldsProps) {
   const { DateTimePicker } = useAdapters();
-  const hasIcons = useWindowDimensions().width >= MIN_ICON_WINDOW_WIDTH;
+  const hasIcons = !useIsCompactWidth();
   const [openMode, setOpenMode] = useState<'date' | 'time' | null>(null);
   const fields = [
     { mode: 'date', icon: 'calendar-clear-outline', text: formatDate(value) },

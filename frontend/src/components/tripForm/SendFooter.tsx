@@ -17,6 +17,7 @@ export function SendFooter({ tripForm }: { tripForm: TripFormState }) {
   const { form, estimate, submission, priceText, routeError, sendRequest } = tripForm;
   const isOffline = useIsOffline();
   const price = parseAmount(priceText);
+  const { isForSomeoneElse, passengerName } = form.values;
   const returnAt = getReturnAt(form.values);
   const isAwaitingGuide = priceText === '' && estimate.isFetching;
   const sendError = submission.earlierRequest ? undefined : submission.errorMessage;
@@ -37,6 +38,16 @@ export function SendFooter({ tripForm }: { tripForm: TripFormState }) {
           {returnAt !== null && (
             <Text variant="detail" color="secondaryText" maxFontSizeMultiplier={1.4}>
               Return {formatDateTime(returnAt)}
+            </Text>
+          )}
+          {isForSomeoneElse && (
+            <Text
+              variant="detail"
+              color="secondaryText"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+            >
+              For {passengerName.trim() || 'someone else'}
             </Text>
           )}
         </Stack>

@@ -1,3 +1,4 @@
+import { formatRoute } from '@farelane/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -61,7 +62,7 @@ export function TripForm({ route }: { route: PlannedRoute }) {
           <Banner
             tone="success"
             title="Your request was sent"
-            detail="It reached us although the connection dropped. Sending changes posts a second request."
+            detail={`${formatRoute(earlierRequest)} reached us before the connection dropped. If you send changes, they become a second request.`}
             action={{ label: 'See quotes', onPress: () => openQuoteBoard(earlierRequest.id) }}
           />
         </ScrollTarget>
