@@ -2,6 +2,7 @@ import { CommandError, SECOND_MS } from '@farelane/domain';
 import * as logger from 'firebase-functions/logger';
 
 import type { PaymentGateway } from '../../gateways/paymentGateway';
+import { callWithTimeout } from '../callWithTimeout';
 import type { ServiceContext } from '../context';
 
 /** A charge and a refund together stay within the 60 s of a callable. */
@@ -18,17 +19,11 @@ export async function callGateway<Result>(
   tripId: string,
   performCall: () => Promise<Result>,
 ): Promise<Result | { error: 'timedOut' }> {
-  let timer: NodeJS.Timeout | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(reject, GATEWAY_TIMEOUT_MS);
-  });
   try {
-    return await Promise.race([performCall(), timeout]);
+    return await callWithTimeout(performCall, GATEWAY_TIMEOUT_MS);
   } catch {
     // The vendor's error is not logged, because it may quote the card token.
     logger.warn('Payment gateway call failed or timed out', { method, tripId });
     return { error: 'timedOut' };
-  } finally {
-    clearTimeout(timer);
   }
 }
