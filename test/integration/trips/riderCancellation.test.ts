@@ -155,6 +155,20 @@ describe('cancelling for a wrong vehicle', () => {
     ]);
   });
 
+  it('files no second report when the rider has already reported the car', async () => {
+    const booking = await createBooking(backend, 'arrived');
+    await booking.rider.run('reportProblem', {
+      tripId: booking.tripId,
+      reportId: 'report',
+      category: 'wrongVehicle',
+      description: 'The plate is different',
+    });
+
+    await booking.cancelAsRider(FARE, 'wrongVehicle');
+
+    expect(await booking.listReports()).toHaveLength(1);
+  });
+
   it('is refused before the arrival', async () => {
     const booking = await createBooking(backend, 'enRoute');
 

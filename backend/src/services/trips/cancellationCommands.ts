@@ -14,6 +14,7 @@ import {
 import type { CommandHandler } from '../context';
 import { payDueRefunds } from '../payments/payDueRefunds';
 import { fileReport } from '../reports/fileReport';
+import { findOpenReport } from '../reports/findOpenReport';
 import type { UnitOfWork } from '../unitOfWork';
 import { cancelTrip } from './finishTrip';
 import { runTripCommand } from './runTripCommand';
@@ -62,10 +63,10 @@ export const cancelTripAsRider: CommandHandler<'cancelTripAsRider'> = async (
         { refundAmount },
       );
     }
+    const needsReport =
+      cause === 'wrongVehicle' && !(await findOpenReport(unit, tripId, 'wrongVehicle'));
     const endedTrip = await cancelTrip(unit, trip, rule);
-    return cause === 'wrongVehicle'
-      ? fileReport(unit, endedTrip, { category: 'wrongVehicle' })
-      : endedTrip;
+    return needsReport ? fileReport(unit, endedTrip, { category: 'wrongVehicle' }) : endedTrip;
   });
   await payDueRefunds(context, cancelledTrip);
   return { refundAmount: cancelledTrip.refundAmount };
