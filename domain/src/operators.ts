@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createRequiredTextSchema } from './fields';
 import { type Coordinates, coordinatesSchema } from './geography';
@@ -8,14 +8,20 @@ import type { EpochMs } from './time';
 
 export type OperatorStatus = 'pending' | 'approved' | 'suspended';
 
+/** Nearer to a pole, a service area spans more geohash cells than one query can name. */
+const MAX_SERVICE_LATITUDE = 80;
+
+const centreMessage = 'Choose where you are based';
 const radiusMessage = `Choose between ${limits.minServiceRadiusKm} and ${limits.maxServiceRadiusKm} km`;
 const refundMessage = `Choose between ${limits.minLateRefundPercent}% and 100%`;
 
 export const operatorDetailsSchema = z.strictObject({
   companyName: createRequiredTextSchema('Enter your company name'),
   licenceNo: createRequiredTextSchema('Enter your licence number').toUpperCase(),
-  serviceCentre: z.strictObject(coordinatesSchema.shape, 'Choose where you are based'),
-  serviceCentreLabel: createRequiredTextSchema('Choose where you are based'),
+  serviceCentre: z
+    .strictObject(coordinatesSchema.shape, centreMessage)
+    .refine(({ lat }) => Math.abs(lat) <= MAX_SERVICE_LATITUDE, centreMessage),
+  serviceCentreLabel: createRequiredTextSchema(centreMessage),
   serviceRadiusKm: z
     .int(radiusMessage)
     .min(limits.minServiceRadiusKm, radiusMessage)
