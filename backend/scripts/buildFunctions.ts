@@ -7,8 +7,11 @@ import backendPackage from '../package.json';
 
 const BACKEND_DIRECTORY = path.resolve(__dirname, '..');
 
-/** Installed by the deployment; every other package is bundled. */
-const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions'] as const;
+/**
+ * Installed by the deployment; every other package is bundled. Only sign-in loads nodemailer, and
+ * in the bundle each function would parse it at start.
+ */
+const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions', 'nodemailer'] as const;
 
 export interface FunctionsBuildOptions {
   entryPoint: string;

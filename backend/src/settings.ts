@@ -1,5 +1,5 @@
 import { region } from '@farelane/domain';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** The settings that come from Secret Manager. Only the functions that list them can read them. */
 export const SECRET_NAMES = ['SMTP_URL', 'SIGN_IN_SECRET'];

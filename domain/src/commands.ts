@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { operatorCancellationCauses, riderCancellationCauses } from './cancellation';
 import { parseInput } from './errors';

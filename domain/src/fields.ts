@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseCode, parseIdentifier, parsePhone, parsePlate } from './identifiers';
 import { limits } from './limits';

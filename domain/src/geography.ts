@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const coordinatesSchema = z.strictObject({
   lat: z.number().min(-90).max(90),

@@ -1,5 +1,5 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { region } from './region';
 import { normalizeDigits, removeInvisibleCharacters } from './text';

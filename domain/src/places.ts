@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { createOptionalTextSchema, createRequiredTextSchema } from './fields';
 import { type Coordinates, coordinatesSchema, roundCoordinates } from './geography';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { amountSchema, createOptionalTextSchema, epochMsSchema, type FieldErrors } from './fields';
 import { getDistanceKm } from './geography';

@@ -1,4 +1,4 @@
-import { UTCDate } from '@date-fns/utc';
+import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 import { format } from 'date-fns/format';
@@ -19,8 +19,8 @@ export const DAY_MS = 24 * HOUR_MS;
 const REGION_OFFSET_MS = region.utcOffsetMinutes * MINUTE_MS;
 
 /** A date whose getters read the region's wall clock, whatever the device's zone is. */
-const toRegionDate = (time: EpochMs): UTCDate => new UTCDate(time + REGION_OFFSET_MS);
-const fromRegionDate = (date: UTCDate): EpochMs => date.getTime() - REGION_OFFSET_MS;
+const toRegionDate = (time: EpochMs): Date => new UTCDateMini(time + REGION_OFFSET_MS);
+const fromRegionDate = (date: Date): EpochMs => date.getTime() - REGION_OFFSET_MS;
 
 /** Formats in the region's zone with a date-fns pattern. */
 export const formatInRegion = (time: EpochMs, pattern: string): string =>
