@@ -1,4 +1,4 @@
-import { formatDateTime, formatDistance, type Trip } from '@farelane/domain';
+import { formatDateTime, type Trip } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { StackScreen } from '../data/StackScreen';
@@ -18,10 +18,9 @@ import { cancellationTextByRule } from './tripWording';
 
 const MARK_SIZE = 72;
 
-function describeOutcome({ cancellation, distanceKm, endedAt, pickupAt }: Trip) {
+function describeOutcome({ cancellation, endedAt, pickupAt }: Trip) {
   if (cancellation) return cancellationTextByRule[cancellation.rule];
-  const detail = `${formatDistance(distanceKm)} · Ended ${formatDateTime(endedAt ?? pickupAt)}`;
-  return { title: 'Trip completed', detail };
+  return { title: 'Trip completed', detail: `Ended ${formatDateTime(endedAt ?? pickupAt)}` };
 }
 
 export function EndedTrip({ trip }: { trip: Trip }) {

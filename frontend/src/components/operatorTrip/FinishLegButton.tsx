@@ -1,4 +1,5 @@
 import {
+  estimateArrival,
   formatDistance,
   getDistanceKm,
   getTripTarget,
@@ -56,13 +57,13 @@ export function FinishLegButton({ trip, commandName }: FinishLegButtonProps) {
     const target = getTripTarget(trip);
     const { status, latestFix } = useTrackingStore.getState();
     const ownFix = isTrackedByThisPhone(trip) && status === 'sharing' ? latestFix : null;
-    const isPingRecent = latestPing && !isPositionStale(latestPing.at, getServerNow());
+    const now = getServerNow();
+    const isPingRecent = latestPing && !isPositionStale(latestPing.at, now);
     const position = ownFix ?? (isPingRecent ? latestPing : null);
     if (!position) return `We can’t tell whether the car is at ${target.label}.`;
-    const distanceKm = getDistanceKm(position, target);
-    return distanceKm > limits.arrivalRadiusKm
-      ? `The car is ${formatDistance(distanceKm)} from ${target.label}.`
-      : null;
+    if (getDistanceKm(position, target) <= limits.arrivalRadiusKm) return null;
+    const { remainingKm } = estimateArrival(trip, position, now);
+    return `The car is ${formatDistance(remainingKm)} from ${target.label}.`;
   }
 
   async function sendFinish(): Promise<void> {

@@ -23,6 +23,8 @@ interface ItineraryCardProps {
   variant?: ComponentProps<typeof Card>['variant'];
   /** Read-only content under the route. Controls go outside, since the whole card is one button. */
   children?: ReactNode;
+  /** What `children` say, for screen readers, which read only the card's label. */
+  extraLabels?: string[];
 }
 
 /** A request or a trip in a list. */
@@ -34,9 +36,16 @@ export function ItineraryCard({
   onPress,
   variant,
   children,
+  extraLabels = [],
 }: ItineraryCardProps) {
   const pickupTime = formatDateTime(itinerary.pickupAt);
-  const label = [formatRoute(itinerary), badge.label, pickupTime, formatAmount(amount)].join(', ');
+  const label = [
+    formatRoute(itinerary),
+    badge.label,
+    pickupTime,
+    formatAmount(amount),
+    ...extraLabels,
+  ].join(', ');
   return (
     <Card variant={variant} gap="md" label={label} onPress={onPress}>
       <Row gap="sm" justify="space-between" canWrap>

@@ -2,6 +2,7 @@ import { isTripActive, type Trip } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, memo } from 'react';
 
+import { useOverlappingTrips } from '../../hooks/useOverlappingTrips';
 import { OverlapWarning } from '../fleet/OverlapWarning';
 import { VehicleRow } from '../fleet/VehicleRow';
 import { Divider } from '../ui/Divider';
@@ -19,6 +20,10 @@ export const OperatorTripCard = memo(function OperatorTripCard({
   variant,
 }: OperatorTripCardProps) {
   const navigation = useNavigation();
+  const { plate, driverName } = trip.vehicle;
+  const overlappingTrips = useOverlappingTrips(trip);
+  const isDoubleBooked =
+    isTripActive(trip) && overlappingTrips.some(({ vehicle }) => vehicle.plate === plate);
   return (
     <ItineraryCard
       itinerary={trip}
@@ -26,11 +31,12 @@ export const OperatorTripCard = memo(function OperatorTripCard({
       badge={getTripBadge(trip)}
       amount={trip.fare}
       amountCaption={getPaymentCaption(trip)}
+      extraLabels={[plate, driverName, ...(isDoubleBooked ? ['car booked twice'] : [])]}
       onPress={() => navigation.navigate('OperatorTrip', { tripId: trip.id })}
     >
       <Divider />
       <VehicleRow vehicle={trip.vehicle} />
-      {isTripActive(trip) && <OverlapWarning plate={trip.vehicle.plate} itinerary={trip} />}
+      {isDoubleBooked && <OverlapWarning plate={plate} itinerary={trip} />}
     </ItineraryCard>
   );
 });

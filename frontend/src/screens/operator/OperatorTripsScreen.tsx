@@ -40,7 +40,7 @@ export function OperatorTripsScreen({ navigation }: ScreenProps<'OperatorTrips'>
             illustration={<NoTripsIllustration />}
             title="No trips yet"
             detail="When a rider accepts your quote, the trip appears here."
-            action={{ label: 'See open requests', onPress: navigation.popToTop }}
+            action={{ label: 'Go to Home', onPress: navigation.popToTop }}
           />
         }
       />
