@@ -1,11 +1,7 @@
 import { limits, vehicleInputSchema } from '@farelane/domain';
 import { randomUUID } from 'expo-crypto';
 
-import {
-  findFleetCar,
-  toVehicleInput,
-  type VehicleValues,
-} from '../components/fleet/vehicleValues';
+import { toVehicleInput, type VehicleValues } from '../components/fleet/vehicleValues';
 import { writeFleetCar, writeFleetDriver } from '../services/fleetWrites';
 import { useLastVehicleStore } from '../store/lastVehicleStore';
 import { showToast } from '../store/toastStore';
@@ -25,7 +21,7 @@ export function useRememberVehicle(): (values: VehicleValues) => Promise<void> {
 
     const { cars, drivers } = fleet;
     const driver = { id: randomUUID(), name: driverName, phone: driverPhone ?? user.phone };
-    const isNewCar = !findFleetCar(cars, values);
+    const isNewCar = !cars.some(({ plate }) => plate === car.plate);
     const isNewDriver = !drivers.some(
       ({ name, phone }) => name === driver.name && phone === driver.phone,
     );

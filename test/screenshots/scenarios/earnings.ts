@@ -38,7 +38,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await press('Previous week');
   await captureWithTrips('week');
   await selectUnit('Day');
-  await capture(page, 'day');
+  await captureWithTrips('day');
   await selectUnit('Month');
   await press('Previous month');
   await captureWithTrips('month');

@@ -46,5 +46,8 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await openQuotedRequest(requestId);
   const tripId = randomUUID();
   await rider.run('acceptQuote', { requestId, quoteId: operator.id, revision: 1, tripId });
+  const toast = page.getByText(/quote was accepted/);
+  await toast.waitFor();
+  await toast.waitFor({ state: 'hidden' });
   await captureWhenShown('Open trip', 'accepted');
 };

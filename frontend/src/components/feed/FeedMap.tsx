@@ -1,5 +1,6 @@
 import { formatAmount, getDistanceKm, type RequestPreview } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useWindowDimensions } from 'react-native';
 
 import { useAdapters } from '../../adapters/AdaptersContext';
 import type { MapMarker, MapPadding } from '../../adapters/types';
@@ -7,8 +8,8 @@ import { useOperatorProfile } from '../../hooks/useUser';
 import type { FeedItem } from './feedItems';
 
 const MAX_MARKER_COUNT = 12;
-/** About the width of a price pill, as a share of the radius when the area fills the map. */
-const MIN_MARKER_SPACING_RATIO = 0.55;
+/** About the size of a price marker, in points. */
+const MIN_MARKER_SPACING = 64;
 
 /** Of requests whose markers would cover each other, keeps the one that the list shows first. */
 function selectMarkedRequests(items: FeedItem[], minSpacingKm: number): RequestPreview[] {
@@ -27,7 +28,10 @@ export function FeedMap({ items, padding }: { items: FeedItem[]; padding: MapPad
   const navigation = useNavigation();
   const { serviceCentre, serviceRadiusKm } = useOperatorProfile();
   const circle = { centre: serviceCentre, radiusKm: serviceRadiusKm };
-  const markers = selectMarkedRequests(items, serviceRadiusKm * MIN_MARKER_SPACING_RATIO).map(
+  const { width, height } = useWindowDimensions();
+  const circleSize = Math.max(1, Math.min(width, height - padding.top - padding.bottom));
+  const kmPerPoint = (2 * serviceRadiusKm) / circleSize;
+  const markers = selectMarkedRequests(items, MIN_MARKER_SPACING * kmPerPoint).map(
     ({ id, pickup, proposedPrice }): MapMarker => ({
       id,
       kind: 'price',

@@ -45,7 +45,7 @@ export const RequestCard = memo(function RequestCard(item: FeedItem) {
   const facts = [
     formatDistance(request.distanceKm),
     carTypeLabels[request.carType],
-    formatCount(request.passengers, 'passenger'),
+    formatCount(request.passengers, 'passenger').replace(' ', '\u00a0'),
   ];
   const label = [
     formatRoute(request),

@@ -8,6 +8,7 @@ import {
   region,
 } from '@farelane/domain';
 import type { FormikProps } from 'formik';
+import { useWindowDimensions } from 'react-native';
 
 import { AmountInput } from '../ui/AmountInput';
 import { Card } from '../ui/Card';
@@ -17,14 +18,18 @@ import type { QuoteValues } from './quoteValues';
 
 /** Price steps above the rider's offer. */
 const QUICK_STEP_COUNTS = [0, 1, 2, 4];
+/** A narrower screen has room for three quick prices. */
+const MIN_WIDE_SCREEN_WIDTH = 375;
 
 export function PriceCard({ form, offer }: { form: FormikProps<QuoteValues>; offer: MinorUnits }) {
   const { min, max } = getQuotePriceRange(offer);
   const price = parseAmount(form.values.price);
   const stepOrigin = price ?? offer;
-  const quickPrices = QUICK_STEP_COUNTS.map((count) => offer + count * getPriceStep(offer)).filter(
-    (quickPrice) => quickPrice <= max,
-  );
+  const isWide = useWindowDimensions().width >= MIN_WIDE_SCREEN_WIDTH;
+  const stepCounts = isWide ? QUICK_STEP_COUNTS : QUICK_STEP_COUNTS.slice(0, 3);
+  const quickPrices = stepCounts
+    .map((count) => offer + count * getPriceStep(offer))
+    .filter((quickPrice) => quickPrice <= max);
   const setPriceText = (text: string) => void form.setFieldValue('price', text);
   const setPrice = (amount: MinorUnits) =>
     setPriceText(formatAmountDigits(Math.min(max, Math.max(min, amount))));

@@ -33,7 +33,7 @@ export function RequestFactsCard({ request }: RequestFactsCardProps) {
     <Card>
       <RouteSummary route={request} amount={request.proposedPrice} amountCaption="Rider’s offer" />
       <Divider />
-      <Row gap="sm" justify="space-between" canWrap>
+      <Row gap="xs" justify="space-between" canWrap>
         {facts.map(({ label, value }) => (
           <Stack key={label} gap="none" accessible>
             <Text variant="detail" color="secondaryText">

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { useRequestStatus } from '../../hooks/useRequestStatus';
 import { StackScreen } from '../data/StackScreen';
 import { CountdownBadge } from '../trips/CountdownBadge';
-import { badgeByRequestStatus } from '../trips/statusBadges';
 import { Badge } from '../ui/Badge';
 import { RequestFactsCard } from './RequestFactsCard';
 
@@ -22,7 +21,7 @@ export function RequestLayout({ request, notice, footer, children }: RequestLayo
     status === 'open' ? (
       <CountdownBadge endsAt={request.expiresAt} formatLabel={(time) => `Closes in ${time}`} />
     ) : (
-      <Badge {...badgeByRequestStatus[status]} />
+      <Badge label="Closed" icon="lock-closed-outline" />
     );
   return (
     <StackScreen title="Request" trailing={badge} footer={footer}>

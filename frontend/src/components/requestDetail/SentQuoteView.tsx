@@ -3,6 +3,8 @@ import { useState } from 'react';
 
 import { useCommand } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useLiveData } from '../../hooks/useLiveData';
+import { getQuoteDriverSource } from '../../services/sources/operatorQuoteSources';
 import { clearDraft } from '../../store/draftStore';
 import { SendButton } from '../data/SendButton';
 import { OverlapWarning } from '../fleet/OverlapWarning';
@@ -18,6 +20,8 @@ import { RequestLayout } from './RequestLayout';
 export function SentQuoteView({ request, quote }: { request: TripRequest; quote: Quote }) {
   const isOffline = useIsOffline();
   const withdrawQuote = useCommand('withdrawQuote');
+  // Read ahead, so that the form opens at once for an edit or after a withdrawal.
+  useLiveData(getQuoteDriverSource(quote));
   const [mode, setMode] = useState<'viewing' | 'editing' | 'withdrawing'>('viewing');
 
   function discardEdit() {

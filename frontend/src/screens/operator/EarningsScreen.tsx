@@ -39,7 +39,7 @@ export function EarningsScreen() {
       <EmptyState
         illustration={<EmptyIllustration icon="wallet-outline" />}
         title="No earnings"
-        detail={`No paid trip ended in this ${period.unit}. A fare counts on the day its trip ends.`}
+        detail="A fare counts on the day its trip ends."
       />
     );
   }
