@@ -132,6 +132,15 @@ describe('resolveReport', () => {
     expect(await backend.listNotifications(rider.id)).toEqual([]);
   });
 
+  it('stores no answer for a rider who has deleted their account', async () => {
+    const booking = await createReportedTrip();
+    await booking.rider.run('deleteAccount', {});
+
+    await resolveReport(0);
+
+    expect(await booking.listReports()).toMatchObject([{ status: 'resolved', response: null }]);
+  });
+
   it('is refused for the rider', async () => {
     const { rider } = await createReportedTrip();
 

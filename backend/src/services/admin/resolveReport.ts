@@ -37,7 +37,9 @@ export const resolveReport: CommandHandler<'resolveReport'> = async (
       );
     }
 
-    saveResolvedReport(unit, report, response, refundAmount);
+    // An answer may name the rider, and the erasure of a deleted rider's data does not run again.
+    const isRiderActive = rider?.deletedAt === null;
+    saveResolvedReport(unit, report, isRiderActive ? response : null, refundAmount);
     transaction.create(collections.adminActions.doc(), {
       adminId: callerId,
       commandName: 'resolveReport',
@@ -47,7 +49,7 @@ export const resolveReport: CommandHandler<'resolveReport'> = async (
       at: now,
       resumeAt: null,
     });
-    if (rider?.deletedAt === null) {
+    if (isRiderActive) {
       const body = `${formatRoute(trip)}.${formatRefundSuffix(refundAmount)}`;
       notifyTripParty(unit, trip, 'rider', 'Your report has an answer', body);
     }

@@ -5,7 +5,7 @@ import type { UnitOfWork } from '../unitOfWork';
 export function saveResolvedReport(
   { transaction, collections, now }: UnitOfWork,
   report: ProblemReport,
-  response: string,
+  response: string | null,
   refundAmount: MinorUnits,
 ): void {
   transaction.set(collections.reports.doc(report.id), {
