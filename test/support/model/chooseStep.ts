@@ -4,6 +4,7 @@ import {
   DAY_MS,
   durations,
   HOUR_MS,
+  isAwaitingPickup,
   isCommandName,
   MINUTE_MS,
 } from '@farelane/domain';
@@ -94,8 +95,14 @@ function createEnvironmentStep(name: string, argument: string, performAction: ()
   };
 }
 
-function chooseClockJump({ backend, pickItem }: StepContext): Step {
-  const jumpMs = pickItem(CLOCK_JUMPS_MS);
+function chooseClockJump({ backend, trips, now, pickItem }: StepContext): Step {
+  // Past a pickup time, the refund rules for a late driver and an absent rider apply.
+  const pickupJumpsMs = trips
+    .filter(isAwaitingPickup)
+    .map(({ pickupAt }) => Math.max(0, pickupAt - now) + durations.riderAbsentGrace);
+  const jumpMs = pickItem(
+    pickupJumpsMs.length > 0 ? pickItem([CLOCK_JUMPS_MS, pickupJumpsMs]) : CLOCK_JUMPS_MS,
+  );
   return createEnvironmentStep('advanceClock', `${jumpMs} ms`, () => backend.clock.advance(jumpMs));
 }
 

@@ -6,6 +6,7 @@ import {
   isAwaitingPickup,
   isTripActive,
   isTripTracked,
+  type ProblemReport,
   toCoordinates,
   type Trip,
   type TripStage,
@@ -28,6 +29,9 @@ const buildTrackingInput = ({ id }: Trip, { pickItem }: StepContext) => ({
   tripId: id,
   deviceId: pickItem(['first-phone', 'second-phone', 'third-phone']),
 });
+
+const getReportKey = ({ tripId, category, status }: ProblemReport): string =>
+  `${tripId}/${category}/${status}`;
 
 function pickRefundAmount(trip: Trip | undefined, { pickItem }: StepContext): number {
   const refundableAmount = trip ? getRefundableAmount(trip) : 0;
@@ -166,7 +170,7 @@ export const tripModels = {
     listCalls: (context) =>
       // The id of a report that the server filed is random, so it cannot give a repeatable order.
       context.reports
-        .toSorted((first, second) => first.tripId.localeCompare(second.tripId))
+        .toSorted((first, second) => getReportKey(first).localeCompare(getReportKey(second)))
         .map(({ id, tripId, status }) => ({
           callerId: ADMIN_ID,
           isSuitable: status === 'open',
