@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { playErrorHaptic, playSuccessHaptic } from '../components/ui/haptics';
+import { getServerNow } from '../store/clockStore';
 import { useCommand } from './useAction';
 import { useHasPassed } from './useServerTime';
 
@@ -14,9 +15,9 @@ export function usePickupCodeForm(trip: Trip) {
   const [isShownBeforeArrival, setIsShownBeforeArrival] = useState(false);
   const [code, setCode] = useState('');
   const [validationError, setValidationError] = useState<string>();
-  // Stands in for the clock, so that the form renders when the lock ends and not at each tick.
-  const now = useHasPassed(trip.codeLockedUntil) ? Infinity : 0;
-  const entry = getPickupCodeEntry(trip, now);
+  // Renders the form again when the lock ends.
+  useHasPassed(trip.codeLockedUntil);
+  const entry = getPickupCodeEntry(trip, getServerNow());
 
   function changeCode(nextCode: string): void {
     setCode(nextCode);

@@ -21,7 +21,7 @@ import { Divider } from '../ui/Divider';
 import { FormTextField } from '../ui/FormTextField';
 import { Row } from '../ui/Row';
 
-const COMMON_REASONS = ['Car broke down', 'No driver available', 'Road closed'];
+const COMMON_REASONS = ['Car broke down', 'No driver', 'Road closed'];
 const draftSchema = z.object({ note: z.string() });
 
 interface CancelTripSheetProps {
