@@ -1,5 +1,6 @@
 import { type Quote, SECOND_MS, type Trip, type TripRequest } from '@farelane/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createOperator } from '../support/actors/actors';
 import { createBooking } from '../support/actors/bookings';
@@ -87,6 +88,19 @@ describe('comparing quotes', () => {
     await app.setAirplaneMode(false);
 
     expect(await screen.findByText('Budget Cabs')).toBeOnTheScreen();
+  });
+
+  test('announces a new quote', async () => {
+    const { rider, requestId } = await createBooking('requested');
+    await openBooking(rider);
+    await screen.findByText('Waiting for quotes');
+
+    await createBidder(requestId, { companyName: 'Budget Cabs' });
+
+    await screen.findByText('Budget Cabs');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'New quote: ₹2,900 from Budget Cabs',
+    );
   });
 
   test('hides a withdrawn quote', async () => {

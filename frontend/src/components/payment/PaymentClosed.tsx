@@ -12,10 +12,11 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 export function PaymentClosed({ trip }: { trip: Trip }) {
   const rule = trip.cancellation?.rule ?? 'paymentTimeout';
   const { title, detail } = cancellationTextByRule[rule];
-  const chargeNote =
-    trip.paymentFailure === 'timedOut'
-      ? 'If your bank took the payment, it is refunded in full.'
-      : 'You haven’t been charged.';
+  // A charge can still be in flight when the deadline passes.
+  const mayBeCharged = rule === 'paymentTimeout' || trip.paymentFailure === 'timedOut';
+  const chargeNote = mayBeCharged
+    ? 'If your card was charged, it is refunded in full.'
+    : 'You haven’t been charged.';
   useAnnouncement(title);
   return (
     <StackScreen

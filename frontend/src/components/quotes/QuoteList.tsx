@@ -6,8 +6,8 @@ import {
   type TripRequest,
 } from '@farelane/domain';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { getServerNow } from '../../store/clockStore';
@@ -16,7 +16,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { SlideIn } from '../ui/SlideIn';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { useAnnouncement } from '../ui/useAnnouncement';
+
 import { QuoteCard } from './QuoteCard';
 import { getCompanyName, hasExtraCharges } from './quoteWording';
 
@@ -48,10 +48,13 @@ export function QuoteList({ request, quotes, header, emptyState, ...cardProps }:
   const [newestQuote] = quotes
     .filter(isNew)
     .sort((first, second) => second.createdAt - first.createdAt);
-  useAnnouncement(
+  const announcement =
     newestQuote &&
-      `New quote: ${formatAmount(newestQuote.price)} from ${getCompanyName(newestQuote.operator)}`,
-  );
+    `New quote: ${formatAmount(newestQuote.price)} from ${getCompanyName(newestQuote.operator)}`;
+  // Announced on Android too: a new card may be off the screen, where a live region is silent.
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
 
   // The key ties a card to its quote, so a recycled cell never hands a touch to another quote.
   function renderQuote({ item: quote }: { item: Quote }) {

@@ -26,7 +26,9 @@ export function EndedTrip({ trip }: { trip: Trip }) {
   const navigation = useNavigation();
   const refund = describeRefund(trip);
   const { cancellation, ratingStars } = trip;
-  const hasReport = trip.timeline.some(({ kind }) => kind === 'problemReported');
+  const hasReportedSinceEnd = trip.timeline.some(
+    ({ kind, at }) => kind === 'problemReported' && at >= (trip.endedAt ?? 0),
+  );
   return (
     <TripMapLayout trip={trip} footer={<EndedTripActions trip={trip} />}>
       {cancellation?.note ? (
@@ -41,7 +43,7 @@ export function EndedTrip({ trip }: { trip: Trip }) {
           {...refund}
         />
       )}
-      {cancellation?.rule === 'riderAbsent' && !hasReport && (
+      {cancellation?.rule === 'riderAbsent' && !hasReportedSinceEnd && (
         <Banner
           tone="warning"
           title="Were you at the pickup?"
