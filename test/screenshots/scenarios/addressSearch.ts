@@ -8,6 +8,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await storeSavedPlaces(rider, [HOME, WORK]);
   let page = await openApp({ user: rider });
   await page.getByText('Koramangala, Bengaluru').waitFor();
+  await page.getByRole('button', { name: 'Work' }).waitFor();
   await pressButton(page, 'Plan trip');
   await capture(page, 'start');
 
