@@ -22,3 +22,7 @@ test('does not complete a partial code', () => {
 test('does not complete again when a digit is typed after a full code', () => {
   expect(enterText('048213', '0482139').onComplete).not.toHaveBeenCalled();
 });
+
+test('reads digits typed on a Kannada keyboard', () => {
+  expect(enterText('', '೦೪೮೨೧೩').onComplete).toHaveBeenCalledWith('048213');
+});

@@ -1,3 +1,4 @@
+import { normalizeDigits } from '@farelane/domain';
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { opacities } from '../../constants/theme';
@@ -41,7 +42,7 @@ export function CodeInput({
 
   // No maxLength on the input: it would truncate "048 213" before the space is removed.
   function changeCode(text: string) {
-    const code = text.replace(/\D/g, '').slice(0, length);
+    const code = normalizeDigits(text).replace(/\D/g, '').slice(0, length);
     if (code === value) return;
     onChange(code);
     if (code.length === length) onComplete?.(code);
