@@ -190,8 +190,8 @@ describe('role setup', () => {
     await fillField('Licence number', 'ka-to-2026-0042');
     await pressButton(/^Based in/);
     await fillField('Search for a place', 'mysore palace');
-    await pressButton(/^Mysore Palace,/);
-    await screen.findByRole('button', { name: 'Based in, Mysore Palace' });
+    await pressButton(/^Mysuru Palace,/);
+    await screen.findByRole('button', { name: 'Based in, Mysuru Palace' });
     await chooseOption('100 km');
     await screen.findByRole('radio', { name: '100 km', checked: true });
 
@@ -201,7 +201,7 @@ describe('role setup', () => {
     expect(await readDocument(`operatorProfiles/${user.id}`)).toMatchObject({
       status: 'pending',
       licenceNo: 'KA-TO-2026-0042',
-      serviceCentreLabel: 'Mysore Palace',
+      serviceCentreLabel: 'Mysuru Palace',
       serviceRadiusKm: 100,
     });
   });

@@ -10,5 +10,6 @@ export async function fillField(label: string, text: string): Promise<void> {
   await waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(text));
 }
 
+// A failing `toBeNull` would print the element's whole fiber on every poll, which takes seconds.
 export const waitUntilTextGone = (text: string | RegExp): Promise<void> =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull());
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
