@@ -27,6 +27,11 @@ export interface ShareLink {
   riderId: string;
 }
 
+/** `requests/{requestId}/private/bidders`: the ids of that request's quotes. Only the server reads it. */
+interface Bidders {
+  operatorIds: string[];
+}
+
 /** Typed references to the marketplace's documents. Sign-in and payment records have their own files. */
 export function createCollections(firestore: Firestore) {
   return {
@@ -48,6 +53,8 @@ export function createCollections(firestore: Firestore) {
       getCollection<DailyEarnings>(firestore, `operatorProfiles/${operatorId}/earnings`),
     getRequestDetails: (requestId: string) =>
       getDocument<RequestDetails>(firestore, `requests/${requestId}/private/details`),
+    getBidders: (requestId: string) =>
+      getDocument<Bidders>(firestore, `requests/${requestId}/private/bidders`),
     getQuotes: (requestId: string) =>
       getCollection<Quote>(firestore, `requests/${requestId}/quotes`),
     getQuoteDriver: (requestId: string, operatorId: string) =>

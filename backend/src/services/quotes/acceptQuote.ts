@@ -21,6 +21,7 @@ import { saveTrip } from '../trips/saveTrip';
 import { formatItinerary } from '../trips/tripNotifications';
 import { createTripSecrets } from '../trips/tripSecrets';
 import { runUnitOfWork, type UnitOfWork } from '../unitOfWork';
+import { readQuotes } from './readQuotes';
 
 function buildUnpaidTrip(
   id: string,
@@ -84,11 +85,11 @@ async function findLiveTripId(
 
 async function bookTrip(unit: UnitOfWork, trip: Trip): Promise<void> {
   const { transaction, collections, now } = unit;
-  const sentQuotes = await transaction.get(
-    collections.getQuotes(trip.requestId).where('status', '==', 'sent').select(),
-  );
-  for (const { id, ref } of sentQuotes.docs) {
-    transaction.update(ref, { status: id === trip.quoteId ? 'accepted' : 'lost', updatedAt: now });
+  for (const { id } of await readQuotes(unit, trip.requestId, ['sent'])) {
+    transaction.update(collections.getQuotes(trip.requestId).doc(id), {
+      status: id === trip.quoteId ? 'accepted' : 'lost',
+      updatedAt: now,
+    });
   }
   transaction.update(collections.requests.doc(trip.requestId), {
     status: 'booked',

@@ -10,6 +10,7 @@ import {
   type TripRequest,
   validateQuote,
 } from '@farelane/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Collections } from '../../repositories/collections';
 import { readDocuments } from '../../repositories/typedReferences';
@@ -66,7 +67,12 @@ export const sendQuote: CommandHandler<'sendQuote'> = (
     assertRequestOpen(request, now);
     await assertCanServeRequest(collections, profile, request);
     assertNoFieldErrors(validateQuote(offer, request));
-    if (!earlierQuote) await assertBelowQuoteLimit(collections, requestId);
+    if (!earlierQuote) {
+      await assertBelowQuoteLimit(collections, requestId);
+      // Written without a read, so that simultaneous quotes do not abort each other.
+      const operatorIds = FieldValue.arrayUnion(operatorId);
+      transaction.set(collections.getBidders(requestId), { operatorIds }, { merge: true });
+    }
 
     transaction.delete(collections.getDeclines(requestId).doc(operatorId));
     transaction.set(collections.getQuoteDriver(requestId, operatorId), {

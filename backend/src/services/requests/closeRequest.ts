@@ -1,16 +1,20 @@
+import { readQuotes } from '../quotes/readQuotes';
 import type { UnitOfWork } from '../unitOfWork';
 
 /** Ends an open request without a booking. Returns the number of quotes that are lost by it. */
 export async function closeRequest(
-  { transaction, collections, now }: UnitOfWork,
+  unit: UnitOfWork,
   requestId: string,
   status: 'expired' | 'cancelled',
 ): Promise<number> {
-  const sentQuotes = await transaction.get(
-    collections.getQuotes(requestId).where('status', '==', 'sent'),
-  );
-  for (const { ref } of sentQuotes.docs)
-    transaction.update(ref, { status: 'lost', updatedAt: now });
+  const { transaction, collections, now } = unit;
+  const sentQuotes = await readQuotes(unit, requestId, ['sent']);
+  for (const { id } of sentQuotes) {
+    transaction.update(collections.getQuotes(requestId).doc(id), {
+      status: 'lost',
+      updatedAt: now,
+    });
+  }
   transaction.update(collections.requests.doc(requestId), { status });
-  return sentQuotes.size;
+  return sentQuotes.length;
 }

@@ -37,6 +37,7 @@ export const deleteRequest: CommandHandler<'deleteRequest'> = (context, { reques
     const references = [
       requestReference,
       collections.getRequestDetails(requestId),
+      collections.getBidders(requestId),
       ...quotes.docs.map(({ id }) => collections.getQuoteDriver(requestId, id)),
       ...[...quotes.docs, ...declines.docs, ...notifications.docs].map(({ ref }) => ref),
     ];

@@ -8,7 +8,7 @@ import {
 } from '@farelane/domain';
 
 import type { CommandHandler } from '../context';
-import { assertDeviceAvailable } from './assertDeviceAvailable';
+import { reserveTrackingDevice } from './reserveTrackingDevice';
 import { runTripCommand } from './runTripCommand';
 import { saveTrip } from './saveTrip';
 import { assertOperatorNotSuspended, assertTripState } from './tripGuards';
@@ -20,7 +20,7 @@ export const startPickup: CommandHandler<'startPickup'> = (context, { tripId, de
     assertTripState(trip, trip.status === 'confirmed', 'confirmed');
     await Promise.all([
       assertOperatorNotSuspended(unit, trip),
-      assertDeviceAvailable(unit, trip, deviceId),
+      reserveTrackingDevice(unit, trip, deviceId),
     ]);
 
     saveTrip(unit, trip, { status: 'enRoute', trackingDeviceId: deviceId }, 'pickupStarted');
@@ -36,7 +36,7 @@ export const takeOverTracking: CommandHandler<'takeOverTracking'> = (
   runTripCommand(context, 'operator', tripId, async (unit, trip) => {
     assertTripState(trip, isTripTracked(trip), 'a tracked trip');
     if (trip.trackingDeviceId === deviceId) return null;
-    await assertDeviceAvailable(unit, trip, deviceId);
+    await reserveTrackingDevice(unit, trip, deviceId);
 
     saveTrip(unit, trip, { trackingDeviceId: deviceId }, 'trackingTakenOver');
     return null;

@@ -1,8 +1,8 @@
 import { formatDateTime, getTripStage } from '@farelane/domain';
 
 import type { CommandHandler } from '../context';
-import { assertDeviceAvailable } from './assertDeviceAvailable';
 import { finishTrip } from './finishTrip';
+import { reserveTrackingDevice } from './reserveTrackingDevice';
 import { runTripCommand } from './runTripCommand';
 import { saveTrip } from './saveTrip';
 import { assertTripState, createTripStatusError } from './tripGuards';
@@ -26,7 +26,7 @@ export const startReturn: CommandHandler<'startReturn'> = (context, { tripId, de
     const isRepeat = trip.leg === 'return' && trip.trackingDeviceId === deviceId;
     if (isRepeat && trip.status !== 'cancelled') return null;
     assertTripState(trip, getTripStage(trip) === 'stay', 'the stay of a round trip');
-    await assertDeviceAvailable(unit, trip, deviceId);
+    await reserveTrackingDevice(unit, trip, deviceId);
 
     saveTrip(unit, trip, { leg: 'return', trackingDeviceId: deviceId }, 'returnStarted');
     const body = `Heading back to ${trip.pickup.label}. Live tracking is on again.`;

@@ -2,6 +2,7 @@ import { type CancellationRule, formatAmount, getRequestStatus, type Trip } from
 
 import { readDocuments } from '../../repositories/typedReferences';
 import { assertFound } from '../guards';
+import { readQuotes } from '../quotes/readQuotes';
 import { filterApprovedOperators } from '../requests/filterApprovedOperators';
 import type { UnitOfWork } from '../unitOfWork';
 import { formatItinerary } from './tripNotifications';
@@ -20,7 +21,7 @@ export async function reopenRequest(
   const quotes = collections.getQuotes(trip.requestId);
   const [[request], closedQuotes] = await Promise.all([
     readDocuments(transaction, requestReference),
-    transaction.get(quotes.where('status', 'in', ['accepted', 'lost'])),
+    readQuotes(unit, trip.requestId, ['accepted', 'lost']),
   ]);
   assertFound(request, `Request ${trip.requestId}`);
 
@@ -32,14 +33,13 @@ export async function reopenRequest(
 
   const approvedIds = await filterApprovedOperators(
     unit,
-    closedQuotes.docs.map(({ id }) => id),
+    closedQuotes.map(({ id }) => id),
   );
   transaction.update(requestReference, { status: 'open' });
-  for (const snapshot of closedQuotes.docs) {
-    const { operatorId, price } = snapshot.data();
+  for (const { id, operatorId, price } of closedQuotes) {
     const hasCancelled = rule === 'operatorCancelled' && operatorId === trip.operatorId;
     const isAvailable = approvedIds.includes(operatorId) && !hasCancelled;
-    transaction.update(snapshot.ref, {
+    transaction.update(quotes.doc(id), {
       status: isAvailable ? 'sent' : 'withdrawn',
       updatedAt: now,
     });
