@@ -66,7 +66,7 @@ describe('before pickup', () => {
 
     await pressButton('Get a new code');
 
-    await waitFor(() => expect(screen.queryByText('Code entry is locked')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Code entry is locked')).not.toBeOnTheScreen());
     expect(await screen.findByText((await readTripSecrets(tripId)).pickupCode)).toBeOnTheScreen();
   });
 });
