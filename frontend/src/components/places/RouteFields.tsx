@@ -49,9 +49,7 @@ function RouteField({ end, editor }: { end: RouteEnd; editor: RouteEditor }) {
   const text = isTyping ? query : placeName;
   const name = routeEndLabels[end];
   const isCurrentLocation = !isTyping && place?.kind === 'currentLocation';
-  const pickupPlaceholder = location.isLocating
-    ? 'Finding your location…'
-    : 'Area, airport or landmark';
+  const pickupPlaceholder = location.isLocating ? 'Locating you…' : 'Area or landmark';
 
   function renderButton() {
     if (isActive && text !== '') {
