@@ -14,7 +14,11 @@ import type { Lifecycle } from './lifecycle';
 import type { BackendPorts } from './ports';
 import { startShareProxy } from './shareProxy';
 
+const DEVELOPMENT_ENTRY_POINT = path.join(ROOT_DIRECTORY, 'dev/backend/index.ts');
+
 export interface BackendOptions extends Omit<EmulatorOptions, 'emulatorNames'> {
+  /** A Functions entry to use in place of the development one. */
+  entryPoint?: string;
   rebuildOnChange: boolean;
   onMessage?: (message: InboxMessage) => void;
 }
@@ -41,17 +45,19 @@ async function writeDotenvFile(filePath: string, variables: Record<string, strin
 /** Starts the three emulators with the development entry, the inbox and the share page. */
 export async function startBackend(
   lifecycle: Lifecycle,
-  { rebuildOnChange, onMessage, ...emulatorOptions }: BackendOptions,
+  {
+    entryPoint = DEVELOPMENT_ENTRY_POINT,
+    rebuildOnChange,
+    onMessage,
+    ...emulatorOptions
+  }: BackendOptions,
 ): Promise<{ exitCode: Promise<number>; smtpUrl: string }> {
   const { runDirectory, host, ports } = emulatorOptions;
   const { smtpUrl } = await startInbox(lifecycle, ports.inbox, host, onMessage);
   await startShareProxy(lifecycle, getFunctionsUrl(ports), ports.share, host);
 
   const outputDirectory = getFunctionsDirectory(runDirectory);
-  const buildOptions = {
-    entryPoint: path.join(ROOT_DIRECTORY, 'dev/backend/index.ts'),
-    outputDirectory,
-  };
+  const buildOptions = { entryPoint, outputDirectory };
   await buildFunctions(buildOptions);
   if (rebuildOnChange) lifecycle.onStop(await watchFunctions(buildOptions));
 

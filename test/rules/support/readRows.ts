@@ -74,6 +74,7 @@ export const readRows: AccessRow[] = [
   ['list booked requests', [], readCollection('requests', where('status', '==', 'booked'))],
   ['list all requests', [], readCollection('requests')],
   ['get request details', ['rider'], readDocument('requests/open/private/details')],
+  ["get a request's bidders", [], readDocument('requests/booked/private/bidders')],
   ['get missing request details', signedInCallers, readDocument('requests/missing/private/details')],
 
   ["list a request's quotes", ['rider'], readCollection('requests/booked/quotes')],

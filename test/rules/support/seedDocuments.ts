@@ -115,6 +115,7 @@ export const seedDocuments: Record<string, object> = {
   },
   'requests/open/declines/losingOperator': { requestId: 'open', operatorId: 'losingOperator' },
   'requests/booked': buildRequest({ id: 'booked', status: 'booked', tripId: 'trip' }),
+  'requests/booked/private/bidders': { operatorIds: ['winningOperator', 'losingOperator'] },
   ...buildQuoteDocuments('winningOperator', WINNING_PRICE),
   ...buildQuoteDocuments('losingOperator', LOSING_PRICE),
 

@@ -69,6 +69,7 @@ const serverOnlyPaths = [
   `operatorProfiles/${winner}/earnings/2027-01-16`,
   'requests/open',
   'requests/open/private/details',
+  'requests/booked/private/bidders',
   'requests/open/declines/losingOperator',
   `requests/booked/quotes/${winner}`,
   `requests/booked/quotes/${winner}/private/driver`,

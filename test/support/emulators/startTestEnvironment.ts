@@ -22,6 +22,7 @@ export type EnvironmentLevel = 'database' | 'backend' | 'preview';
 export async function startTestEnvironment(
   lifecycle: Lifecycle,
   level: EnvironmentLevel,
+  functionsEntryPoint?: string,
 ): Promise<void> {
   assertEmulatorPrerequisites();
   if (level === 'preview') findChromium();
@@ -44,7 +45,11 @@ export async function startTestEnvironment(
   });
   const [previewUrl] = await Promise.all([
     level === 'preview' ? startPreview(lifecycle, path.join(runDirectory, 'preview')) : null,
-    startBackend(lifecycle, { ...options, rebuildOnChange: false }),
+    startBackend(lifecycle, {
+      ...options,
+      entryPoint: functionsEntryPoint,
+      rebuildOnChange: false,
+    }),
   ]);
   if (previewUrl) process.env.FARELANE_PREVIEW_URL = previewUrl;
 }
