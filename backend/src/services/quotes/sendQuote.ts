@@ -21,9 +21,12 @@ import { assertRequestOpen } from '../requests/requestGuards';
 import { type NotificationDraft, runUnitOfWork } from '../unitOfWork';
 import { assertCanServeRequest } from './assertCanServeRequest';
 
-/** Counts without a lock, so that quotes never conflict. Simultaneous ones can pass it together. */
-async function assertBelowQuoteLimit(collections: Collections, requestId: string): Promise<void> {
-  const { count } = (await collections.getQuotes(requestId).count().get()).data();
+/** Counts without a lock, so that quotes never conflict. Simultaneous ones can pass the limit together. */
+async function countQuotes(collections: Collections, requestId: string): Promise<number> {
+  return (await collections.getQuotes(requestId).count().get()).data().count;
+}
+
+function assertBelowQuoteLimit(requestId: string, count: number): void {
   if (count >= limits.maxQuotesPerRequest) {
     throw new CommandError(
       'tooManyQuotes',
@@ -54,13 +57,16 @@ export const sendQuote: CommandHandler<'sendQuote'> = (
   runUnitOfWork(context, async ({ transaction, collections, now, notifyUser }) => {
     const operatorId = context.callerId;
     const quoteReference = collections.getQuotes(requestId).doc(operatorId);
-    const [user, profile, request, earlierQuote] = await readDocuments(
-      transaction,
-      collections.users.doc(operatorId),
-      collections.operatorProfiles.doc(operatorId),
-      collections.requests.doc(requestId),
-      quoteReference,
-    );
+    const [[user, profile, request, earlierQuote], quoteCount] = await Promise.all([
+      readDocuments(
+        transaction,
+        collections.users.doc(operatorId),
+        collections.operatorProfiles.doc(operatorId),
+        collections.requests.doc(requestId),
+        quoteReference,
+      ),
+      countQuotes(collections, requestId),
+    ]);
     assertRole(user, 'operator');
     assertApprovedOperator(profile);
     assertFound(request, `Request ${requestId}`);
@@ -68,7 +74,7 @@ export const sendQuote: CommandHandler<'sendQuote'> = (
     await assertCanServeRequest(collections, profile, request);
     assertNoFieldErrors(validateQuote(offer, request));
     if (!earlierQuote) {
-      await assertBelowQuoteLimit(collections, requestId);
+      assertBelowQuoteLimit(requestId, quoteCount);
       // Written without a read, so that simultaneous quotes do not abort each other.
       const operatorIds = FieldValue.arrayUnion(operatorId);
       transaction.set(collections.getBidders(requestId), { operatorIds }, { merge: true });
