@@ -2,6 +2,7 @@ import type { OperatorStatus } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useOperatorProfile } from '../../hooks/useUser';
+import { formatServiceArea } from '../feed/formatServiceArea';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
@@ -9,7 +10,7 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 import { useAnnouncement } from '../ui/useAnnouncement';
 import { OperatorFigures } from './OperatorFigures';
-import { badgeByOperatorStatus, formatServiceArea } from './operatorStatus';
+import { badgeByOperatorStatus } from './operatorStatus';
 
 const explanationByStatus: Record<OperatorStatus, string> = {
   pending: 'We’re checking your company and licence. We’ll notify you when you can send quotes.',

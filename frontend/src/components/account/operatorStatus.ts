@@ -1,7 +1,6 @@
 import {
   formatCount,
   getCancellationPercent,
-  type OperatorProfile,
   type OperatorStatus,
   type OperatorSummary,
 } from '@farelane/domain';
@@ -13,9 +12,6 @@ export const badgeByOperatorStatus: Record<OperatorStatus, StatusBadge> = {
   approved: { label: 'Approved', tone: 'success', icon: 'shield-checkmark-outline' },
   suspended: { label: 'Suspended', tone: 'danger', icon: 'ban-outline' },
 };
-
-export const formatServiceArea = (profile: OperatorProfile): string =>
-  `${profile.serviceRadiusKm} km around ${profile.serviceCentreLabel}`;
 
 export function listOperatorFigures(operator: OperatorSummary): { value: string; label: string }[] {
   const { ratingAvg, ratingCount, completedTripCount } = operator;

@@ -2,8 +2,9 @@ import { formatInRegion, type OperatorProfile } from '@farelane/domain';
 import { memo } from 'react';
 
 import { OperatorFigures } from '../account/OperatorFigures';
-import { badgeByOperatorStatus, formatServiceArea } from '../account/operatorStatus';
+import { badgeByOperatorStatus } from '../account/operatorStatus';
 import { SendButton } from '../data/SendButton';
+import { formatServiceArea } from '../feed/formatServiceArea';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { InfoRow } from '../ui/InfoRow';

@@ -1,9 +1,9 @@
 import { formatAmount, formatAmountDigits, type MinorUnits, region } from '@farelane/domain';
 import type { FormikProps } from 'formik';
 
+import { Chip } from '../ui/Chip';
 import { FieldMessage } from '../ui/FieldMessage';
 import { FormTextField } from '../ui/FormTextField';
-import { Chip } from '../ui/Chip';
 import { Row } from '../ui/Row';
 import { parseRefund } from './refundInput';
 

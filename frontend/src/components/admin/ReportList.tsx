@@ -1,4 +1,4 @@
-import { formatDateTime, type ProblemReport, reportCategoryLabels } from '@farelane/domain';
+import type { ProblemReport } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 
@@ -9,7 +9,7 @@ import { EmptyIllustration } from '../illustrations/EmptyIllustration';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { FilterChips } from './FilterChips';
-import { ReportSummary } from './ReportSummary';
+import { formatReportLabel, ReportSummary } from './ReportSummary';
 
 const statusOptions = [
   { value: 'open', label: 'Open' },
@@ -23,11 +23,10 @@ const emptyTextByStatus = {
 
 const ReportCard = memo(function ReportCard({ report }: { report: ProblemReport }) {
   const navigation = useNavigation();
-  const { id: reportId, tripId, category, description, createdAt } = report;
-  const labelParts = [reportCategoryLabels[category], description, formatDateTime(createdAt)];
+  const { id: reportId, tripId } = report;
   return (
     <Card
-      label={labelParts.filter(Boolean).join(', ')}
+      label={formatReportLabel(report)}
       onPress={() => navigation.navigate('AdminTrip', { tripId, reportId })}
     >
       <ReportSummary report={report} maxLineCount={2} />

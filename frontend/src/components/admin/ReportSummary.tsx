@@ -19,6 +19,24 @@ function getReportBadge({ status, category }: ProblemReport): StatusBadge {
     : { label: 'Open', tone: 'warning', icon: 'time-outline' };
 }
 
+const formatOutcome = ({ refundAmount }: ProblemReport): string =>
+  refundAmount > 0
+    ? `Answered with a ${formatAmount(refundAmount)} refund`
+    : 'Answered without a refund';
+
+/** Everything that `ReportSummary` shows, in its order, for a screen reader. */
+export function formatReportLabel(report: ProblemReport): string {
+  const parts = [
+    getReportBadge(report).label,
+    formatDateTime(report.createdAt),
+    reportCategoryLabels[report.category],
+    report.description,
+    report.status === 'resolved' && formatOutcome(report),
+    report.response,
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
 interface ReportSummaryProps {
   report: ProblemReport;
   /** Truncates the rider's text and the answer, for a list. */
@@ -27,7 +45,7 @@ interface ReportSummaryProps {
 
 /** The content of a report's card. */
 export function ReportSummary({ report, maxLineCount }: ReportSummaryProps) {
-  const { description, response, refundAmount } = report;
+  const { description, response } = report;
   return (
     <>
       <Row gap="sm" justify="space-between" canWrap>
@@ -42,11 +60,7 @@ export function ReportSummary({ report, maxLineCount }: ReportSummaryProps) {
       </Stack>
       {report.status === 'resolved' && (
         <Card variant="inset" gap="xs" padding="md">
-          <Text variant="label">
-            {refundAmount > 0
-              ? `Answered with a ${formatAmount(refundAmount)} refund`
-              : 'Answered without a refund'}
-          </Text>
+          <Text variant="label">{formatOutcome(report)}</Text>
           {response ? (
             <Text variant="detail" color="secondaryText" numberOfLines={maxLineCount}>
               {response}

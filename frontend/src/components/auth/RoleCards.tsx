@@ -1,6 +1,7 @@
 import type { Role } from '@farelane/domain';
 import { StyleSheet } from 'react-native';
 
+import { spacing } from '../../constants/theme';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { ChoiceCard } from '../ui/ChoiceCard';
 import { Icon } from '../ui/Icon';
@@ -60,5 +61,5 @@ export function RoleCards({ value, onChange }: RoleCardsProps) {
 
 const styles = StyleSheet.create({
   card: { flex: 1, justifyContent: 'flex-start' },
-  content: { paddingBottom: 8 },
+  content: { paddingBottom: spacing.sm },
 });
