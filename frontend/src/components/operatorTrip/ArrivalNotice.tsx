@@ -4,7 +4,7 @@ import { useArrivalReport } from '../../hooks/useArrivalReport';
 import { SendButton } from '../data/SendButton';
 import { Banner } from '../ui/Banner';
 
-/** Under the code boxes, offers the arrival report for as long as none has counted. */
+/** Beside the code boxes, offers the arrival report for as long as none has counted. */
 export function ArrivalNotice({ trip }: { trip: Trip }) {
   const arrival = useArrivalReport(trip);
   if (hasValidArrival(trip)) return null;

@@ -20,8 +20,10 @@ export function StageView({ trip, codeForm, onReportAbsence }: StageViewProps) {
   if (codeForm.isVisible) {
     return (
       <>
+        {/* The answer to a reported arrival comes first, where a small screen shows it. */}
+        {trip.arrivedAt !== null && <ArrivalNotice trip={trip} />}
         <PickupCodeView trip={trip} form={codeForm} />
-        <ArrivalNotice trip={trip} />
+        {trip.arrivedAt === null && <ArrivalNotice trip={trip} />}
         <RiderAbsentNotice trip={trip} onReport={onReportAbsence} />
       </>
     );
