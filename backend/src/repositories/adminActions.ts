@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { getCollection } from './typedReferences';
 
-/** `adminActions/{id}`: the audit log, which only the server reads. It holds no free text. */
+/** `adminActions/{id}`: the audit log, which only admins read. It holds no free text. */
 export interface AdminAction {
   adminId: string;
   commandName: 'setOperatorStatus' | 'closeTrip' | 'resolveReport';

@@ -141,6 +141,23 @@ describe('resolveReport', () => {
     expect(await booking.listReports()).toMatchObject([{ status: 'resolved', response: null }]);
   });
 
+  it('keeps the text of an open report when the operator deletes their account', async () => {
+    const booking = await createReportedTrip();
+
+    await booking.operator.run('deleteAccount', {});
+
+    expect(await booking.listReports()).toMatchObject([{ description: expect.any(String) }]);
+  });
+
+  it('erases both texts when it resolves a report on a deleted operator', async () => {
+    const booking = await createReportedTrip();
+    await booking.operator.run('deleteAccount', {});
+
+    await resolveReport(0);
+
+    expect(await booking.listReports()).toMatchObject([{ description: null, response: null }]);
+  });
+
   it('is refused for the rider', async () => {
     const { rider } = await createReportedTrip();
 

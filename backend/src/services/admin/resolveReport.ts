@@ -37,9 +37,14 @@ export const resolveReport: CommandHandler<'resolveReport'> = async (
       );
     }
 
-    // An answer may name the rider, and the erasure of a deleted rider's data does not run again.
     const isRiderActive = rider?.deletedAt === null;
-    saveResolvedReport(unit, report, isRiderActive ? response : null, refundAmount);
+    const isOperatorActive = operator?.deletedAt === null;
+    if (isRiderActive && isOperatorActive) {
+      saveResolvedReport(unit, report, response, refundAmount);
+    } else {
+      // Either text may name the deleted user, whose erasure does not run again.
+      saveResolvedReport(unit, { ...report, description: null }, null, refundAmount);
+    }
     transaction.create(collections.adminActions.doc(), {
       adminId: callerId,
       commandName: 'resolveReport',
@@ -53,7 +58,7 @@ export const resolveReport: CommandHandler<'resolveReport'> = async (
       const body = `${formatRoute(trip)}.${formatRefundSuffix(refundAmount)}`;
       notifyTripParty(unit, trip, 'rider', 'Your report has an answer', body);
     }
-    if (operator?.deletedAt === null && refundAmount > 0) {
+    if (isOperatorActive && refundAmount > 0) {
       const body = `${formatRoute(trip)}: ${formatAmount(refundAmount)} comes off your earnings.`;
       notifyTripParty(unit, trip, 'operator', 'Farelane support refunded a rider', body);
     }

@@ -91,10 +91,12 @@ const eraseRatings: ErasureStep = ({ collections }, deletion) =>
     batch.update(ref, { comment: null }),
   );
 
+// An operator cannot destroy an open complaint by leaving; `resolveReport` erases it later.
 const eraseReports: ErasureStep = ({ collections }, deletion) =>
-  writeInPages(selectUserDocuments(collections.reports, deletion), (batch, { ref }) =>
-    batch.update(ref, { description: null, response: null }),
-  );
+  writeInPages(selectUserDocuments(collections.reports, deletion), (batch, snapshot) => {
+    if (deletion.role === 'operator' && snapshot.data().status === 'open') return;
+    batch.update(snapshot.ref, { description: null, response: null });
+  });
 
 const deleteUserSubcollections: ErasureStep = async ({ firestore, collections }, { userId }) => {
   for (const name of ['savedPlaces', 'cars', 'drivers']) {
