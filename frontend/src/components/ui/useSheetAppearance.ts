@@ -2,6 +2,7 @@ import type { BottomSheetProps } from '@gorhom/bottom-sheet';
 import { radii, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
 import { SheetBackground } from './SheetBackground';
+import { SheetHandle } from './SheetHandle';
 
 export const SHEET_HANDLE_HEIGHT = 20;
 
@@ -16,6 +17,7 @@ export function useSheetAppearance() {
     enableDynamicSizing: false,
     backgroundComponent: SheetBackground,
     backgroundStyle: styles.background,
+    handleComponent: SheetHandle,
     handleStyle: styles.handle,
     handleIndicatorStyle: styles.indicator,
   } satisfies Partial<BottomSheetProps>;
