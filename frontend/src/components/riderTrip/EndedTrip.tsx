@@ -110,7 +110,12 @@ function EndedTripActions({ trip }: { trip: Trip }) {
             onPress={() => navigation.navigate('Receipt', { tripId })}
           />
           {canRate && (
-            <Button {...QUICK_ACTION} label="Book again" onPress={() => bookAgain(trip)} />
+            <Button
+              {...QUICK_ACTION}
+              label="Book again"
+              icon="repeat-outline"
+              onPress={() => bookAgain(trip)}
+            />
           )}
         </Row>
       )}

@@ -110,7 +110,7 @@ export function describeStage(trip: Trip, now: EpochMs): TripStatusText {
     case 'stay':
       return {
         title: `You’ve reached ${trip.dropoff.label}`,
-        detail: `Tracking is paused until your return · ${formatDayAndTime(trip.returnAt ?? now, now)}`,
+        detail: `Return · ${formatDayAndTime(trip.returnAt ?? now, now)}\nTracking is paused until then`,
       };
     case 'return':
       return { title: 'You’re on your way back', detail: `To ${trip.pickup.label}` };
