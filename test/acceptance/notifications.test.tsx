@@ -14,6 +14,9 @@ const openList = () => pressButton(/^Notifications/);
 const findBell = (unreadCount) =>
   screen.findByRole('button', { name: `Notifications, ${unreadCount} unread` });
 
+const findQuoteFrom = (companyName) =>
+  screen.findByRole('button', { name: new RegExp(`^Accept .* from ${companyName}`) });
+
 const waitUntilAllRead = (userId) =>
   waitFor(async () =>
     expect(await listDocuments('notifications', { userId, read: false })).toEqual([]),
@@ -36,7 +39,7 @@ describe('the list', () => {
 
     await pressButton(/^New quote/);
 
-    expect(await screen.findByText('Tamarind Trail Cabs')).toBeOnTheScreen();
+    expect(await findQuoteFrom('Tamarind Trail Cabs')).toBeOnTheScreen();
     await waitUntilAllRead(rider.id);
   });
 
@@ -82,7 +85,7 @@ describe('toasts', () => {
     await otherOperator.run('sendQuote', buildQuoteInput(requestId));
     await pressButton(/^New quote/);
 
-    expect(await screen.findByText('Kaveri Travels')).toBeOnTheScreen();
+    expect(await findQuoteFrom('Kaveri Travels')).toBeOnTheScreen();
   });
 
   test('a notification about the open screen is marked read without a toast', async () => {
@@ -91,7 +94,7 @@ describe('toasts', () => {
     await renderApp({ user: rider });
     await openList();
     await pressButton(/^New quote/);
-    await screen.findByText('Tamarind Trail Cabs');
+    await findQuoteFrom('Tamarind Trail Cabs');
 
     await otherOperator.run('sendQuote', buildQuoteInput(requestId));
 

@@ -1,5 +1,5 @@
 import { getTrustedContactId, limits } from '@farelane/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getDeviceId } from '../../frontend/src/store/deviceStore';
 import { TEST_CARDS } from '../fakes/testCards';
@@ -19,7 +19,8 @@ async function openRiderProfile(rider) {
 async function openOperatorProfile(operator) {
   await renderApp({ user: operator });
   await pressButton('Menu');
-  await pressButton('Profile');
+  // The drawer reveals itself through animated props, which the test renderer does not apply.
+  fireEvent.press(screen.getByRole('button', { name: 'Profile', includeHiddenElements: true }));
 }
 
 function writeContact(riderId, slot, name) {
@@ -213,7 +214,7 @@ describe('error boundary', () => {
   test('Retry recovers from a corrupt cached document', async () => {
     const rider = await createRider();
     const { adapters } = await renderApp({ user: rider });
-    await screen.findByText('No trips yet');
+    await screen.findByText(/, Ananya$/);
     const storedItems = new Map(adapters.storage.items);
     const snapshots = storedItems.get('farelane.snapshots');
     storedItems.set('farelane.snapshots', snapshots.replace('"Ananya Rao"', '42'));
@@ -224,6 +225,6 @@ describe('error boundary', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+    expect(await screen.findByText(/, Ananya$/)).toBeOnTheScreen();
   });
 });

@@ -38,6 +38,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await createBooking('paid', { operator });
   await pressButton('Delete account');
   await page.getByText('You have an unfinished trip').waitFor();
+  await page.getByRole('button', { name: 'Dismiss', exact: true }).waitFor({ state: 'hidden' });
   await capture(page, 'delete-blocked');
   await pressButton('Back');
 

@@ -39,7 +39,7 @@ export function OperatorProfileCard() {
         icon="business-outline"
         tone="primary"
         title="Business profile"
-        detail={`${formatServiceArea(profile)} · ${profile.lateRefundPercent}% late refund`}
+        detail={`${formatServiceArea(profile)}\n${profile.lateRefundPercent}% refund for late cancellations`}
         onPress={() => navigation.navigate('BusinessProfile')}
       />
     </Card>
