@@ -20,7 +20,7 @@ async function openOperatorProfile(operator) {
   await renderApp({ user: operator });
   await pressButton('Menu');
   // The drawer reveals itself through animated props, which the test renderer does not apply.
-  fireEvent.press(screen.getByRole('button', { name: 'Profile', includeHiddenElements: true }));
+  fireEvent.press(screen.getByLabelText('Profile', { includeHiddenElements: true }));
 }
 
 function writeContact(riderId, slot, name) {
