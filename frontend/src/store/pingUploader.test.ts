@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@farelane/domain';
+import { MINUTE_MS, SECOND_MS } from '@farelane/domain';
 import { FirebaseError } from 'firebase/app';
 
 import { markOffline, markOnline } from './connectionStore';
@@ -97,4 +97,14 @@ test('waitForPingUpload rejects as unavailable when the upload stalls', async ()
   jest.advanceTimersByTime(MINUTE_MS);
 
   await expect(upload).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('waitForPingUpload outlasts a slow upload that makes progress', async () => {
+  bufferPingsAt(10, 20, 30);
+  const upload = waitForPingUpload();
+  await startUploader(jest.fn(() => new Promise((resolve) => setTimeout(resolve, 20 * SECOND_MS))));
+
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  await expect(upload).resolves.toBeUndefined();
 });

@@ -4,7 +4,7 @@ import { createUnreachableError, toFailure } from '../services/failures';
 import { useConnectionStore } from './connectionStore';
 import { getBufferedPings, removeBufferedPing, usePingBuffer } from './pingBuffer';
 
-const UPLOAD_TIMEOUT_MS = 30 * SECOND_MS;
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** Uploads the buffer one ping at a time, oldest first. Returns the function that stops it. */
 export function startPingUploader(writePing: (ping: LocationPing) => Promise<void>): () => void {
@@ -48,20 +48,28 @@ export function startPingUploader(writePing: (ping: LocationPing) => Promise<voi
   };
 }
 
-/** Resolves once the buffer is empty. The rules refuse pings that arrive after a leg has ended. */
+/**
+ * Resolves once the pings that are buffered now have left the buffer, since the rules refuse those
+ * that arrive after a leg has ended. Rejects when the upload stalls; a slow one may take longer.
+ */
 export function waitForPingUpload(): Promise<void> {
-  if (getBufferedPings().length === 0) return Promise.resolve();
+  const lastPing = getBufferedPings().at(-1);
+  if (!lastPing) return Promise.resolve();
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
+    let timer = setTimeout(rejectAsStalled, STALL_TIMEOUT_MS);
+    function rejectAsStalled(): void {
       unsubscribe();
-      const pingCount = getBufferedPings().length;
-      reject(createUnreachableError(`${pingCount} pings unsent after ${UPLOAD_TIMEOUT_MS} ms`));
-    }, UPLOAD_TIMEOUT_MS);
-    const unsubscribe = usePingBuffer.subscribe(({ pings }) => {
-      if (pings.length > 0) return;
+      reject(createUnreachableError(`No ping was uploaded for ${STALL_TIMEOUT_MS} ms`));
+    }
+    const unsubscribe = usePingBuffer.subscribe(({ pings }, previous) => {
+      if (pings.length >= previous.pings.length) return;
       clearTimeout(timer);
-      unsubscribe();
-      resolve();
+      if (pings.includes(lastPing)) {
+        timer = setTimeout(rejectAsStalled, STALL_TIMEOUT_MS);
+      } else {
+        unsubscribe();
+        resolve();
+      }
     });
   });
 }
