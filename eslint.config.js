@@ -22,6 +22,8 @@ const IMPORT_ZONES = [
       'frontend/src/hooks',
     ],
   },
+  { target: ['frontend/src/hooks'], from: ['frontend/src/components'] },
+  { target: ['frontend/src/services', 'frontend/src/constants'], from: ['frontend/src/store'] },
   { target: ['backend/src/services'], from: ['backend/src/functions'] },
   {
     target: ['backend/src/repositories', 'backend/src/gateways'],

@@ -2,8 +2,8 @@ import { toCoordinates, type Trip } from '@farelane/domain';
 import { useState } from 'react';
 
 import { useAdapters } from '../adapters/AdaptersContext';
-import { playSuccessHaptic } from '../components/ui/haptics';
 import { sendCommand } from '../services/callables';
+import { playSuccessHaptic } from '../services/haptics';
 import { useAction } from './useAction';
 import { usePermission } from './usePermission';
 

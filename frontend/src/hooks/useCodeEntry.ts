@@ -1,9 +1,9 @@
 import { limits } from '@farelane/domain';
 import { useState } from 'react';
 
-import { playErrorHaptic } from '../components/ui/haptics';
 import { signInWithCode } from '../services/auth';
 import type { FailureReason } from '../services/failures';
+import { playErrorHaptic } from '../services/haptics';
 import { useAction } from './useAction';
 
 const finalReasons: FailureReason[] = ['signInCodeExpired', 'signInTriesExhausted'];

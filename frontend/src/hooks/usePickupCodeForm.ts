@@ -2,7 +2,7 @@ import { commandSchemas, getFieldErrors, getPickupCodeEntry, type Trip } from '@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { playErrorHaptic, playSuccessHaptic } from '../components/ui/haptics';
+import { playErrorHaptic, playSuccessHaptic } from '../services/haptics';
 import { getServerNow } from '../store/clockStore';
 import { useCommand } from './useAction';
 import { useHasPassed } from './useServerTime';

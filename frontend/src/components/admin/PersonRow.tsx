@@ -1,10 +1,10 @@
 import { formatPhone } from '@farelane/domain';
 
 import { useLiveData } from '../../hooks/useLiveData';
-import { callPhone } from '../../services/links';
 import { getAnyUserSource } from '../../services/sources/adminSources';
 import { Avatar } from '../ui/Avatar';
 import { IconButton } from '../ui/IconButton';
+import { callPhone } from '../ui/links';
 import { ListRow } from '../ui/ListRow';
 import { Skeleton } from '../ui/Skeleton';
 

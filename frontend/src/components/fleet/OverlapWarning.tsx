@@ -1,7 +1,7 @@
 import { formatDateTime, formatRoute, type Itinerary, parsePlate } from '@farelane/domain';
 
-import { useOverlappingTrips } from '../../hooks/useOverlappingTrips';
 import { Banner } from '../ui/Banner';
+import { useOverlappingTrips } from './useOverlappingTrips';
 
 interface OverlapWarningProps {
   /** As typed or as stored. */

@@ -4,15 +4,15 @@ import { StyleSheet } from 'react-native';
 
 import { sizes } from '../../constants/theme';
 import { useFleet } from '../../hooks/useFleet';
-import { useOverlappingTrips } from '../../hooks/useOverlappingTrips';
+import { FieldGroupTitle } from '../ui/FieldGroupTitle';
 import { Stack } from '../ui/Stack';
 import { SwitchRow } from '../ui/SwitchRow';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { CarChoice } from './CarChoice';
 import { DriverChoice } from './DriverChoice';
-import { FieldGroupTitle } from './FieldGroupTitle';
 import { OverlapWarning } from './OverlapWarning';
+import { useOverlappingTrips } from './useOverlappingTrips';
 import { VehicleRow } from './VehicleRow';
 import {
   findFleetCar,

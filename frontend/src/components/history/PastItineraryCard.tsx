@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { useBookAgain } from '../../hooks/useBookAgain';
+import { useBookAgain } from '../tripForm/useBookAgain';
 import { ItineraryCard } from '../trips/ItineraryCard';
 import { badgeByRequestStatus, getPaymentCaption, getTripBadge } from '../trips/statusBadges';
 import { Button } from '../ui/Button';

@@ -3,8 +3,8 @@ import type { Trip } from '@farelane/domain';
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { useRememberVehicle } from '../../hooks/useRememberVehicle';
 import { showToast } from '../../store/toastStore';
+import { useRememberVehicle } from '../fleet/useRememberVehicle';
 import { VehicleFields } from '../fleet/VehicleFields';
 import {
   toVehicleInput,

@@ -14,13 +14,13 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTripPings } from '../../hooks/useTripPings';
 import { isTrackedByThisPhone } from '../../hooks/useTripTracking';
 import { sendCommand } from '../../services/callables';
+import { playSuccessHaptic } from '../../services/haptics';
 import { getServerNow } from '../../store/clockStore';
 import { waitForPingUpload } from '../../store/pingUploader';
 import { useTrackingStore } from '../../store/tripTracker';
 import { SendButton } from '../data/SendButton';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { playSuccessHaptic } from '../ui/haptics';
 
 const textByCommand = {
   reachDestination: {

@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useCommand } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
+import { playSuccessHaptic } from '../../services/haptics';
 import { getServerNow } from '../../store/clockStore';
 import { getDeviceId } from '../../store/deviceStore';
 import { SendButton } from '../data/SendButton';
 import { Banner } from '../ui/Banner';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
-import { playSuccessHaptic } from '../ui/haptics';
 
 const legNameByCommand = { startPickup: 'pickup', startReturn: 'return' } as const;
 

@@ -7,10 +7,10 @@ import {
   type Trip,
 } from '@farelane/domain';
 
-import { callPhone, openNavigation } from '../../services/links';
 import { getPaymentCaption } from '../trips/statusBadges';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
+import { callPhone, openNavigation } from '../ui/links';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -9,13 +9,13 @@ import { useAction } from '../../hooks/useAction';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { sendCommand } from '../../services/callables';
 import type { Failure, FailureReason } from '../../services/failures';
+import { playErrorHaptic } from '../../services/haptics';
 import { SendButton } from '../data/SendButton';
 import { StackScreen } from '../data/StackScreen';
 import { CancelTripSheet } from '../riderTrip/CancelTripSheet';
 import { CountdownBadge } from '../trips/CountdownBadge';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { playErrorHaptic } from '../ui/haptics';
 import { Text } from '../ui/Text';
 import { FareCard } from './FareCard';
 

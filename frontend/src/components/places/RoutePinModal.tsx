@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
 import { type RouteEnd, routeEndLabels } from '../../store/tripDraftStore';
-import { FullScreenModal } from './FullScreenModal';
+import { FullScreenModal } from '../ui/FullScreenModal';
 import { PinPicker } from './PinPicker';
 
 type RoutePinModalProps = Omit<ComponentProps<typeof PinPicker>, 'title' | 'pinColor'> & {

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useState } from 'react';
 
 import { useOperatorProfile } from '../../hooks/useUser';
-import { FormError } from '../account/FormError';
 import { LoadingState } from '../data/LoadingState';
 import { SendButton } from '../data/SendButton';
 import { VehicleFields } from '../fleet/VehicleFields';
@@ -11,6 +10,7 @@ import { RequestLayout } from '../requestDetail/RequestLayout';
 import { Card } from '../ui/Card';
 import { CardListSkeleton } from '../ui/CardListSkeleton';
 import { Divider } from '../ui/Divider';
+import { FormError } from '../ui/FormError';
 import { Row } from '../ui/Row';
 import { PriceCard } from './PriceCard';
 import type { QuoteValues } from './quoteValues';

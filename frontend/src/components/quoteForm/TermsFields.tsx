@@ -9,7 +9,7 @@ import {
 } from '@farelane/domain';
 import type { FormikProps } from 'formik';
 
-import { FieldGroupTitle } from '../fleet/FieldGroupTitle';
+import { FieldGroupTitle } from '../ui/FieldGroupTitle';
 import { FieldMessage } from '../ui/FieldMessage';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';

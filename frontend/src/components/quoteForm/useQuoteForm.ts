@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useRememberVehicle } from '../../hooks/useRememberVehicle';
+import { playErrorHaptic, playSuccessHaptic } from '../../services/haptics';
 import { showToast } from '../../store/toastStore';
-import { playErrorHaptic, playSuccessHaptic } from '../ui/haptics';
+import { useRememberVehicle } from '../fleet/useRememberVehicle';
 import {
   type QuoteValues,
   quoteValuesSchema,

@@ -2,10 +2,10 @@ import { formatAmount, getCancellationTerms, isAwaitingPickup, type Trip } from 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { callPhone } from '../../services/links';
 import { getServerNow } from '../../store/clockStore';
 import { SendButton } from '../data/SendButton';
 import { Button } from '../ui/Button';
+import { callPhone } from '../ui/links';
 import { Row } from '../ui/Row';
 import { CancelTripSheet } from './CancelTripSheet';
 import { CheckPlateSheet } from './CheckPlateSheet';

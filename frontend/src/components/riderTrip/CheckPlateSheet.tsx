@@ -1,13 +1,13 @@
 import type { Trip } from '@farelane/domain';
 
 import { useCommand } from '../../hooks/useAction';
+import { playSuccessHaptic } from '../../services/haptics';
 import { SendButton } from '../data/SendButton';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { formatCar } from '../quotes/quoteWording';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { playSuccessHaptic } from '../ui/haptics';
 import { InfoRow } from '../ui/InfoRow';
 import { NumberPlate } from '../ui/NumberPlate';
 import { Row } from '../ui/Row';

@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useLiveData } from '../../hooks/useLiveData';
 import { useUser } from '../../hooks/useUser';
-import { composeTextMessage } from '../../services/links';
 import { getTrustedContactsSource } from '../../services/sources/contactSources';
 
+import { composeTextMessage } from '../ui/links';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 

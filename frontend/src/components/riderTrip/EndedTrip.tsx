@@ -1,8 +1,8 @@
 import type { CancellationRule, Trip } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { useBookAgain } from '../../hooks/useBookAgain';
 import { useCanRateTrip } from '../../hooks/useCanRateTrip';
+import { useBookAgain } from '../tripForm/useBookAgain';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

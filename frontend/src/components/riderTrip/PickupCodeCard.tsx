@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLiveData } from '../../hooks/useLiveData';
-import { composeTextMessage } from '../../services/links';
 import { getTripSecretsSource } from '../../services/sources/tripSources';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { composeTextMessage } from '../ui/links';
 import { Row } from '../ui/Row';
 import { Skeleton } from '../ui/Skeleton';
 import { Stack } from '../ui/Stack';

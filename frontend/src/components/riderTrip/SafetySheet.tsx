@@ -2,11 +2,11 @@ import { region, type Trip } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useShareUrl } from '../../hooks/useShareUrl';
-import { callPhone } from '../../services/links';
 import { formatCar } from '../quotes/quoteWording';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
+import { callPhone } from '../ui/links';
 import { ListRow } from '../ui/ListRow';
 import { NumberPlate } from '../ui/NumberPlate';
 import { Sheet } from '../ui/Sheet';

@@ -13,10 +13,10 @@ import { getFailureMessage } from '../../constants/failureMessages';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useRequestSubmission } from '../../hooks/useRequestSubmission';
 import { useRouteEstimate } from '../../hooks/useRouteEstimate';
+import { playErrorHaptic, playSuccessHaptic } from '../../services/haptics';
 import { getServerNow } from '../../store/clockStore';
 import { saveDraft } from '../../store/draftStore';
 import { type PlannedRoute, TRIP_FORM_DRAFT_KEY } from '../../store/tripDraftStore';
-import { playErrorHaptic, playSuccessHaptic } from '../ui/haptics';
 import {
   getDefaultValues,
   getReturnAt,

@@ -2,8 +2,8 @@ import { isTripActive, type Trip } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, memo } from 'react';
 
-import { useOverlappingTrips } from '../../hooks/useOverlappingTrips';
 import { OverlapWarning } from '../fleet/OverlapWarning';
+import { useOverlappingTrips } from '../fleet/useOverlappingTrips';
 import { VehicleRow } from '../fleet/VehicleRow';
 import { Divider } from '../ui/Divider';
 import { ItineraryCard } from './ItineraryCard';

@@ -1,6 +1,6 @@
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import { Icon, type IconName } from './Icon';
 import { useControlFill } from './surfaceContext';
 import { Text } from './Text';

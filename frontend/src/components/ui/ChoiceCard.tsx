@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { radii, sizes, spacing, type Spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import { SurfaceContext, useControlFill } from './surfaceContext';
 import { Touchable } from './Touchable';
 

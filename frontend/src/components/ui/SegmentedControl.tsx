@@ -2,7 +2,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { createStyles } from '../../hooks/useTheme';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import { Icon, type IconName } from './Icon';
 import { SurfaceContext } from './surfaceContext';
 import { Text } from './Text';

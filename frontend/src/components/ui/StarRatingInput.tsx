@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Row } from './Row';

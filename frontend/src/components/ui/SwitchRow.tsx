@@ -1,6 +1,6 @@
 import { Switch } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { playSelectionHaptic } from './haptics';
+import { playSelectionHaptic } from '../../services/haptics';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
 

@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 
 import { StackScreen } from '../../components/data/StackScreen';
 import { Logo } from '../../components/illustrations/Logo';
+import { openLink } from '../../components/ui/links';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
 import { creditGroups } from '../../constants/credits';
-import { openLink } from '../../services/links';
 
 export function AboutScreen() {
   const version = Constants.expoConfig?.version;

@@ -3,13 +3,13 @@ import { useState } from 'react';
 
 import { businessValuesSchema, toBusinessValues } from '../../components/account/businessValues';
 import { CompanyFields } from '../../components/account/CompanyFields';
-import { FormError } from '../../components/account/FormError';
 import { RefundPolicyField } from '../../components/account/RefundPolicyField';
 import { ServiceAreaFields } from '../../components/account/ServiceAreaFields';
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { FieldMessage } from '../../components/ui/FieldMessage';
+import { FormError } from '../../components/ui/FormError';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Stack } from '../../components/ui/Stack';
 import { useCommand } from '../../hooks/useAction';

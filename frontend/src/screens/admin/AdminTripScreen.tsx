@@ -2,7 +2,7 @@ import { isTripActive } from '@farelane/domain';
 import { useState } from 'react';
 
 import { CloseTripSheet } from '../../components/admin/CloseTripSheet';
-import { TripMoneyCard, TripOverviewCard, TripPartiesCard } from '../../components/admin/TripFacts';
+import { TripMoneyCard, TripOverviewCard, TripPartiesCard } from '../../components/admin/TripCards';
 import { TripReports } from '../../components/admin/TripReports';
 import { TripTimeline } from '../../components/admin/TripTimeline';
 import { DocumentScreen } from '../../components/data/DocumentScreen';

@@ -1,5 +1,4 @@
 import { CompanyFields } from '../../components/account/CompanyFields';
-import { FormError } from '../../components/account/FormError';
 import { NameAndPhoneFields } from '../../components/account/NameAndPhoneFields';
 import { phoneHintByRole } from '../../components/account/phoneHints';
 import { ServiceAreaFields } from '../../components/account/ServiceAreaFields';
@@ -9,6 +8,7 @@ import { useRoleSetupForm } from '../../components/auth/useRoleSetupForm';
 import { ConnectionStrip } from '../../components/data/ConnectionStrip';
 import { SendButton } from '../../components/data/SendButton';
 import { FieldMessage } from '../../components/ui/FieldMessage';
+import { FormError } from '../../components/ui/FormError';
 import { Screen } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Stack } from '../../components/ui/Stack';

@@ -4,11 +4,11 @@ import { useEffect } from 'react';
 
 import { PaymentClosed } from '../../components/payment/PaymentClosed';
 import { PaymentForm } from '../../components/payment/PaymentForm';
-import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
-import { playSuccessHaptic } from '../../components/ui/haptics';
+import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { useHasPassed } from '../../hooks/useServerTime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { ScreenProps } from '../../navigation/routes';
+import { playSuccessHaptic } from '../../services/haptics';
 
 export function PaymentScreen({ route }: ScreenProps<'Payment'>) {
   return (

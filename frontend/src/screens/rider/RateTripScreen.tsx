@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
 import { ArrivalSummary } from '../../components/riderTrip/ArrivalSummary';
-import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
+import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FieldMessage } from '../../components/ui/FieldMessage';

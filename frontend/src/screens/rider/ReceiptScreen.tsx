@@ -8,9 +8,10 @@ import {
   listAmountLines,
   listTripLines,
 } from '../../components/riderTrip/receipt';
-import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
+import { useBookAgain } from '../../components/tripForm/useBookAgain';
 import { RouteSummary } from '../../components/trips/RouteSummary';
 import { getTripBadge } from '../../components/trips/statusBadges';
+import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { Badge } from '../../components/ui/Badge';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
@@ -18,7 +19,6 @@ import { DetailRow } from '../../components/ui/DetailRow';
 import { Divider } from '../../components/ui/Divider';
 import { Stack } from '../../components/ui/Stack';
 import { Text } from '../../components/ui/Text';
-import { useBookAgain } from '../../hooks/useBookAgain';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {

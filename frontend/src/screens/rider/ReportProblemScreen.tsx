@@ -16,19 +16,19 @@ import { z } from 'zod';
 
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
-import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
+import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
 import { FormTextField } from '../../components/ui/FormTextField';
 import type { IconName } from '../../components/ui/Icon';
 import { InfoRow } from '../../components/ui/InfoRow';
+import { callPhone } from '../../components/ui/links';
 import { RadioList } from '../../components/ui/RadioList';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNewId } from '../../hooks/useNewId';
 import type { ScreenProps } from '../../navigation/routes';
-import { callPhone } from '../../services/links';
 import { showToast } from '../../store/toastStore';
 
 const draftSchema = z.object({ category: z.string().nullable(), description: z.string() });

@@ -2,7 +2,7 @@ import { isTripActive, type Trip } from '@farelane/domain';
 
 import { ActiveTrip } from '../../components/riderTrip/ActiveTrip';
 import { EndedTrip } from '../../components/riderTrip/EndedTrip';
-import { TripDocumentScreen } from '../../components/riderTrip/TripDocumentScreen';
+import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { useRatingPrompt } from '../../hooks/useRatingPrompt';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -1,4 +1,4 @@
-import { FieldMessage } from '../ui/FieldMessage';
+import { FieldMessage } from './FieldMessage';
 
 interface FormErrorProps {
   form: { submitCount: number; isValid: boolean };

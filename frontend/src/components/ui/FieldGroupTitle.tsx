@@ -1,4 +1,4 @@
-import { Text } from '../ui/Text';
+import { Text } from './Text';
 
 export function FieldGroupTitle({ title }: { title: string }) {
   return (

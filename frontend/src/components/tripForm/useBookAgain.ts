@@ -1,16 +1,16 @@
 import type { RequestDetails, Trip, TripRequest } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { getRepeatValues } from '../components/tripForm/tripFormValues';
-import { getFailureMessage } from '../constants/failureMessages';
-import type { FirebaseClient } from '../services/firebase';
-import { readRequestDetails } from '../services/requestReads';
-import { getServerNow } from '../store/clockStore';
-import { saveDraft } from '../store/draftStore';
-import { fromExactPlace } from '../store/placeChoice';
-import { showToast } from '../store/toastStore';
-import { TRIP_FORM_DRAFT_KEY, updateTripDraft } from '../store/tripDraftStore';
-import { useAction } from './useAction';
+import { getFailureMessage } from '../../constants/failureMessages';
+import { useAction } from '../../hooks/useAction';
+import type { FirebaseClient } from '../../services/firebase';
+import { readRequestDetails } from '../../services/requestReads';
+import { getServerNow } from '../../store/clockStore';
+import { saveDraft } from '../../store/draftStore';
+import { fromExactPlace } from '../../store/placeChoice';
+import { showToast } from '../../store/toastStore';
+import { TRIP_FORM_DRAFT_KEY, updateTripDraft } from '../../store/tripDraftStore';
+import { getRepeatValues } from './tripFormValues';
 
 /** The places of a trip or request are rounded; a paid trip and a request's details hold the doors. */
 async function readExactDetails(

@@ -1,13 +1,13 @@
 import { limits, vehicleInputSchema } from '@farelane/domain';
 import { randomUUID } from 'expo-crypto';
 
-import { toVehicleInput, type VehicleValues } from '../components/fleet/vehicleValues';
-import { writeFleetCar, writeFleetDriver } from '../services/fleetWrites';
-import { useLastVehicleStore } from '../store/lastVehicleStore';
-import { showToast } from '../store/toastStore';
-import { useAction } from './useAction';
-import { useFleet } from './useFleet';
-import { useUser } from './useUser';
+import { useAction } from '../../hooks/useAction';
+import { useFleet } from '../../hooks/useFleet';
+import { useUser } from '../../hooks/useUser';
+import { writeFleetCar, writeFleetDriver } from '../../services/fleetWrites';
+import { useLastVehicleStore } from '../../store/lastVehicleStore';
+import { showToast } from '../../store/toastStore';
+import { toVehicleInput, type VehicleValues } from './vehicleValues';
 
 /** Records sent vehicle values as the last used, and adds them to the fleet if they ask for it. */
 export function useRememberVehicle(): (values: VehicleValues) => Promise<void> {

@@ -2,7 +2,7 @@ import type { Coordinates } from '@farelane/domain';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 
-import { showToast } from '../store/toastStore';
+import { showToast } from '../../store/toastStore';
 
 /** Opens another app, and says so when the phone has none for this link. */
 export async function openLink(url: string): Promise<void> {

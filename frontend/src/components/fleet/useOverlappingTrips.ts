@@ -1,9 +1,9 @@
 import type { Itinerary, Trip } from '@farelane/domain';
 
-import { listOverlappingTrips } from '../components/fleet/availability';
-import { getActiveTripsSource } from '../services/sources/tripSources';
-import { useLiveData } from './useLiveData';
-import { useUser } from './useUser';
+import { useLiveData } from '../../hooks/useLiveData';
+import { useUser } from '../../hooks/useUser';
+import { getActiveTripsSource } from '../../services/sources/tripSources';
+import { listOverlappingTrips } from './availability';
 
 /** The operator's other active trips that run at the time of a request or trip. */
 export function useOverlappingTrips(itinerary: Itinerary & { id: string }): Trip[] {
