@@ -1,6 +1,7 @@
 export * from './callables';
 export * from './cancellation';
 export * from './commands';
+export * from './drawings/carDrawings';
 export * from './errors';
 export * from './eta';
 export * from './fareGuide';

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
 import type { StatusBadge } from './describeTrip';
-import { logoSvg } from './drawings/logo';
 import { html, Markup } from './html';
 import { renderIcon } from './icons';
+import { logoSvg } from './logo';
 import { refreshScript } from './refreshScript';
 import { stylesheet } from './stylesheet';
 

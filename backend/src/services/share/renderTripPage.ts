@@ -1,4 +1,5 @@
 import {
+  carSvgByType,
   carTypeLabels,
   durations,
   type EpochMs,
@@ -12,9 +13,8 @@ import {
 
 import { findNearestPlace } from '../places/findNearestPlace';
 import { describeTrip, type KeyTime } from './describeTrip';
-import { carDrawingByType } from './drawings/carDrawings';
 import { emergencyButton } from './emergencyButton';
-import { html, type Markup } from './html';
+import { html, Markup } from './html';
 import { renderIcon } from './icons';
 import type { SharedTrip } from './loadSharedTrip';
 import { renderDocument } from './renderDocument';
@@ -75,7 +75,7 @@ const renderVehicleCard = ({ vehicle, operator }: Trip): Markup =>
         <p class="plate">${vehicle.plate}</p>
         <p class="detail">${vehicle.carModel} · ${carTypeLabels[vehicle.carType]}</p>
       </div>
-      <div class="car" aria-hidden="true">${carDrawingByType[vehicle.carType]}</div>
+      <div class="car" aria-hidden="true">${new Markup(carSvgByType[vehicle.carType])}</div>
     </div>
     <p class="detail divided">
       Driven by <strong>${getFirstName(vehicle.driverName)}</strong> for ${operator.companyName}

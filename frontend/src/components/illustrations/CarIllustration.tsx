@@ -1,17 +1,14 @@
-import { hatchbackSvg } from '../../../assets/drawings/hatchback';
-import { sedanSvg } from '../../../assets/drawings/sedan';
-import { suvSvg } from '../../../assets/drawings/suv';
-import { vanSvg } from '../../../assets/drawings/van';
+import { carSvgByType, type CarType } from '@farelane/domain';
+
 import { Drawing } from './Drawing';
 
-const carSvgs = { hatchback: hatchbackSvg, sedan: sedanSvg, suv: suvSvg, van: vanSvg };
 const ASPECT_RATIO = 240 / 112;
 
 interface CarIllustrationProps {
-  carType: keyof typeof carSvgs;
+  carType: CarType;
   width: number;
 }
 
 export function CarIllustration({ carType, width }: CarIllustrationProps) {
-  return <Drawing svg={carSvgs[carType]} width={width} height={width / ASPECT_RATIO} />;
+  return <Drawing svg={carSvgByType[carType]} width={width} height={width / ASPECT_RATIO} />;
 }

@@ -8,7 +8,7 @@ interface DrawingProps {
   height: number;
 }
 
-/** Renders a file of assets/drawings. Each instance gets its own clip path ids. */
+/** Renders SVG source. Each instance gets its own clip path ids. */
 export function Drawing({ svg, ...svgProps }: DrawingProps) {
   const clipId = useId().replace(/\W/g, '');
   return (
