@@ -1,5 +1,6 @@
 import {
   type CarType,
+  clampNumber,
   getBillableKm,
   getFareGuide,
   getQuotePriceRange,
@@ -38,7 +39,7 @@ function buildQuote({ account, index }: SimulatedOperator, request: TripRequest)
   const { carType, proposedPrice } = request;
   const { min, max } = getQuotePriceRange(proposedPrice);
   const priceRatio = PRICE_RATIOS[index] ?? 1;
-  const price = Math.min(max, Math.max(min, roundToPriceStep(proposedPrice * priceRatio)));
+  const price = clampNumber(roundToPriceStep(proposedPrice * priceRatio), min, max);
   const terms: QuoteTerms = {
     extraCaps: priceRatio < 1 ? { tolls: roundToPriceStep(price / 10) } : {},
     roundTrip:

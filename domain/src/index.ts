@@ -11,6 +11,7 @@ export * from './identifiers';
 export * from './limits';
 export * from './money';
 export * from './notifications';
+export * from './numbers';
 export * from './operators';
 export * from './places';
 export * from './quotes';

@@ -71,6 +71,8 @@ export function listExtraCharges(terms: QuoteTerms): { kind: ExtraChargeKind; ca
   });
 }
 
+export const hasExtraCharges = (terms: QuoteTerms): boolean => listExtraCharges(terms).length > 0;
+
 /** The most that the rider can pay: the fare and every cap. */
 export const getMaxTotal = (price: MinorUnits, terms: QuoteTerms): MinorUnits =>
   listExtraCharges(terms).reduce((total, { cap }) => total + cap, price);

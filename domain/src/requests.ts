@@ -4,8 +4,8 @@ import { amountSchema, createOptionalTextSchema, epochMsSchema, type FieldErrors
 import { getDistanceKm } from './geography';
 import { durations, limits } from './limits';
 import type { MinorUnits } from './money';
-import { type ExactPlace, exactPlaceSchema, type Place } from './places';
-import { type EpochMs, MINUTE_MS } from './time';
+import { type ExactPlace, exactPlaceSchema, formatRoute, type Place } from './places';
+import { type EpochMs, formatDateTime, MINUTE_MS } from './time';
 import { type Person, personSchema } from './users';
 import { type CarType, carTypeSchema, seatCountByCarType } from './vehicles';
 
@@ -158,3 +158,7 @@ export function getRebookingTimes(
   const delayMs = Math.max(0, getEarliestQuotablePickupAt(now) - pickupAt);
   return { pickupAt: pickupAt + delayMs, returnAt: returnAt === null ? null : returnAt + delayMs };
 }
+
+/** "Koramangala to Mysore Palace, Sat 16 Jan, 7:30 AM" */
+export const formatItinerary = (itinerary: Itinerary): string =>
+  `${formatRoute(itinerary)}, ${formatDateTime(itinerary.pickupAt)}`;

@@ -2,6 +2,7 @@ import ngeohash from 'ngeohash';
 
 import { getExpectedEndAt } from './eta';
 import { type Coordinates, getBoundingBox, getDistanceKm } from './geography';
+import { clampNumber } from './numbers';
 import type { ServiceArea } from './operators';
 import type { RequestPreview } from './requests';
 import { DAY_MS } from './time';
@@ -13,9 +14,6 @@ const CELL_PRECISIONS = [2, 3, 4, 5];
 /** Firestore's limit on the values of one `array-contains-any` filter. */
 const MAX_CELL_COUNT = 30;
 const RETURN_LEG_PICKUP_RADIUS_KM = 30;
-
-const clampNumber = (value: number, min: number, max: number): number =>
-  Math.min(max, Math.max(min, value));
 
 /** The cell of each precision that holds `point`. */
 export const getPointCells = (point: Coordinates): string[] =>

@@ -18,8 +18,8 @@ export function normalizeDigits(text: string): string {
 }
 
 /** "1 passenger", "3 passengers" */
-export const formatCount = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
+export const formatCount = (count: number, noun: string, plural = `${noun}s`): string =>
+  `${count} ${count === 1 ? noun : plural}`;
 
 /** "4.5 km" under 10 km, otherwise "150 km" */
 export const formatDistance = (distanceKm: number): string =>

@@ -9,6 +9,7 @@ import {
   formatDateTime,
   formatDuration,
   formatRelativeDate,
+  formatRelativeDateTime,
   getDayKey,
   getStartOfDay,
   getStartOfMonth,
@@ -96,6 +97,10 @@ test.each([
   [2, 'Mon 18 Jan'],
 ])('formatRelativeDate writes a day offset of %i as %s', (dayOffset, expectedText) => {
   expect(formatRelativeDate(NOW + dayOffset * DAY_MS, NOW)).toBe(expectedText);
+});
+
+test('formatRelativeDateTime adds the clock time to the relative day', () => {
+  expect(formatRelativeDateTime(NOW + DAY_MS, NOW)).toBe('Tomorrow, 9:30 AM');
 });
 
 test.each([

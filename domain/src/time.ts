@@ -58,6 +58,10 @@ export function formatRelativeDate(time: EpochMs, now: EpochMs): string {
   return ['Yesterday', 'Today', 'Tomorrow'][dayOffset + 1] ?? formatDate(time);
 }
 
+/** "Today, 7:30 AM" */
+export const formatRelativeDateTime = (time: EpochMs, now: EpochMs): string =>
+  `${formatRelativeDate(time, now)}, ${formatTime(time)}`;
+
 /** "1:42:10" or "12:48"; never negative. */
 export function formatCountdown(remainingMs: number): string {
   const totalSeconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));

@@ -122,3 +122,7 @@ export interface LocationPing extends Coordinates {
   heading: number | null;
   at: EpochMs;
 }
+
+/** The person in the car: the passenger if the rider booked for someone else. */
+export const getTraveller = ({ contact }: Trip): Person | null =>
+  contact && (contact.passenger ?? contact.rider);

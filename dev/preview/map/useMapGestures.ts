@@ -1,3 +1,4 @@
+import { clampNumber } from '@farelane/domain';
 import { useRef, type DOMAttributes } from 'react';
 
 import {
@@ -23,7 +24,7 @@ export function useMapGestures(options: MapGestureOptions): DOMAttributes<HTMLDi
   const dragRef = useRef<{ start: Point; viewport: Viewport; result: Viewport | null }>(null);
 
   function changeZoom(delta: number) {
-    const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, viewport.zoom + delta));
+    const zoom = clampNumber(viewport.zoom + delta, MIN_ZOOM, MAX_ZOOM);
     onStart();
     onChange({ ...viewport, zoom });
     onEnd({ ...viewport, zoom });

@@ -5,7 +5,7 @@ import type { Failure, FailureReason } from '../services/failures';
 const formatTriesLeft = ({ triesLeft }: Failure): string =>
   triesLeft === undefined
     ? 'Check it and try again.'
-    : `${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
+    : `${formatCount(triesLeft, 'try', 'tries')} left.`;
 
 const formatRetryTime = ({ retryAt }: Failure): string =>
   retryAt === undefined ? 'Try again later.' : `Try again at ${formatTime(retryAt)}.`;

@@ -1,4 +1,4 @@
-import type { EpochMs } from '@farelane/domain';
+import { clampNumber, type EpochMs } from '@farelane/domain';
 import { z } from 'zod';
 
 import { createPersistedStore } from './persistedStore';
@@ -22,6 +22,6 @@ export const getServerNow = (): EpochMs => toServerTime(Date.now());
  */
 export function recordServerTime(serverTime: EpochMs, sentAt: EpochMs, receivedAt: EpochMs): void {
   useClockStore.setState(({ offsetMs }) => ({
-    offsetMs: Math.min(serverTime - sentAt, Math.max(serverTime - receivedAt, offsetMs)),
+    offsetMs: clampNumber(offsetMs, serverTime - receivedAt, serverTime - sentAt),
   }));
 }

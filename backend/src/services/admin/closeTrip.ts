@@ -1,4 +1,4 @@
-import { formatAmount, isTripActive } from '@farelane/domain';
+import { formatAmount, formatItinerary, isTripActive } from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
 import type { CommandHandler } from '../context';
@@ -10,7 +10,7 @@ import { saveResolvedReport } from '../reports/saveResolvedReport';
 import { finishTrip } from '../trips/finishTrip';
 import { getTimeoutRule } from '../trips/tripDeadlines';
 import { assertTripState } from '../trips/tripGuards';
-import { formatItinerary, notifyTripParty } from '../trips/tripNotifications';
+import { notifyTripParty } from '../trips/tripNotifications';
 import { runUnitOfWork } from '../unitOfWork';
 import { assertAdmin } from './assertAdmin';
 

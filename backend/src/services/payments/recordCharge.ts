@@ -1,11 +1,11 @@
-import { formatAmount, type Trip, type TripContact } from '@farelane/domain';
+import { formatAmount, formatItinerary, type Trip, type TripContact } from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
 import { assertFound } from '../guards';
 import { cancelTrip } from '../trips/finishTrip';
 import { saveTrip } from '../trips/saveTrip';
 import { getTimeoutRule } from '../trips/tripDeadlines';
-import { formatItinerary, formatRefundSuffix, notifyTripParty } from '../trips/tripNotifications';
+import { formatRefundSuffix, notifyTripParty } from '../trips/tripNotifications';
 import type { UnitOfWork } from '../unitOfWork';
 import { grantRefund } from './grantRefund';
 import { SETTLED } from './settlement';

@@ -3,6 +3,7 @@ import {
   durations,
   type EpochMs,
   formatAmount,
+  formatItinerary,
   getRequestStatus,
   isTripActive,
   type OperatorProfile,
@@ -18,7 +19,6 @@ import type { CommandHandler } from '../context';
 import { assertFound, assertOwner, assertRole } from '../guards';
 import { requirePaymentGateway } from '../payments/callGateway';
 import { saveTrip } from '../trips/saveTrip';
-import { formatItinerary } from '../trips/tripNotifications';
 import { createTripSecrets } from '../trips/tripSecrets';
 import { runUnitOfWork, type UnitOfWork } from '../unitOfWork';
 import { readQuotes } from './readQuotes';

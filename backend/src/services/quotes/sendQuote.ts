@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import {
   assertNoFieldErrors,
   CommandError,
+  hasExtraCharges,
   limits,
-  listExtraCharges,
   type Quote,
   toOperatorSummary,
   type TripRequest,
@@ -40,13 +40,12 @@ function createQuoteNotification(
   quote: Quote,
   isEdit: boolean,
 ): NotificationDraft {
-  const hasExtraCharges = listExtraCharges(quote.terms).length > 0;
   return {
     userId: request.riderId,
     kind: 'quoteReceived',
     refId: request.id,
     title: isEdit ? 'Quote updated' : 'New quote',
-    body: `${formatOffer(request, quote.price)}.${hasExtraCharges ? ' Some charges are extra.' : ''}`,
+    body: `${formatOffer(request, quote.price)}.${hasExtraCharges(quote.terms) ? ' Some charges are extra.' : ''}`,
   };
 }
 

@@ -1,4 +1,4 @@
-import { formatDateTime, formatRoute } from '@farelane/domain';
+import { formatItinerary } from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
 import type { ServiceContext } from '../context';
@@ -18,7 +18,7 @@ export function expireRequest(context: ServiceContext, requestId: string): Promi
       kind: 'requestExpired',
       refId: requestId,
       title: lostQuoteCount === 0 ? 'Request expired with no quotes' : 'Request expired',
-      body: `${formatRoute(request)}, ${formatDateTime(request.pickupAt)}. Nothing is booked. You can post it again.`,
+      body: `${formatItinerary(request)}. Nothing is booked. You can post it again.`,
     });
   });
 }

@@ -1,5 +1,5 @@
-import { formatAmount, formatDateTime, formatRoute, type RequestPreview } from '@farelane/domain';
+import { formatAmount, formatItinerary, type RequestPreview } from '@farelane/domain';
 
 /** "₹2,800 for Koramangala to Mysore Palace, Sat 16 Jan, 1:30 PM" */
 export const formatOffer = (request: RequestPreview, price = request.proposedPrice): string =>
-  `${formatAmount(price)} for ${formatRoute(request)}, ${formatDateTime(request.pickupAt)}`;
+  `${formatAmount(price)} for ${formatItinerary(request)}`;

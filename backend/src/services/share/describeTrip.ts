@@ -7,6 +7,7 @@ import {
   formatTime,
   getFirstName,
   getStartOfDay,
+  getTraveller,
   getTripStage,
   isPositionStale,
   isTripTracked,
@@ -59,7 +60,7 @@ const noticeByStage: Partial<Record<TripStage, string>> = {
 };
 
 function getHeadline(trip: Trip): string {
-  const traveller = trip.contact?.passenger ?? trip.contact?.rider;
+  const traveller = getTraveller(trip);
   const name = traveller ? getFirstName(traveller.name) : 'The rider';
   const pickup = trip.pickup.label;
   const dropoff = trip.dropoff.label;

@@ -1,11 +1,16 @@
-import { type CancellationRule, formatAmount, getRequestStatus, type Trip } from '@farelane/domain';
+import {
+  type CancellationRule,
+  formatAmount,
+  formatItinerary,
+  getRequestStatus,
+  type Trip,
+} from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
 import { assertFound } from '../guards';
 import { readQuotes } from '../quotes/readQuotes';
 import { filterApprovedOperators } from '../requests/filterApprovedOperators';
 import type { UnitOfWork } from '../unitOfWork';
-import { formatItinerary } from './tripNotifications';
 
 /**
  * Undoes the booking of an unpaid trip, or expires its request if that is past its expiry. Reads

@@ -1,20 +1,14 @@
 import {
   type CancellationRule,
   formatAmount,
-  formatDateTime,
-  formatRoute,
+  formatItinerary,
   getCancelledBy,
-  type Itinerary,
   type MinorUnits,
   type Role,
   type Trip,
 } from '@farelane/domain';
 
 import type { UnitOfWork } from '../unitOfWork';
-
-/** "Koramangala to Mysore Palace, Sat 16 Jan, 7:30 AM" */
-export const formatItinerary = (itinerary: Itinerary): string =>
-  `${formatRoute(itinerary)}, ${formatDateTime(itinerary.pickupAt)}`;
 
 /** A sentence to append to a body, or nothing if there is no refund. */
 export const formatRefundSuffix = (refundAmount: MinorUnits): string =>

@@ -1,12 +1,17 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { assertNoFieldErrors, isAwaitingPickup, validateCarType } from '@farelane/domain';
+import {
+  assertNoFieldErrors,
+  formatItinerary,
+  isAwaitingPickup,
+  validateCarType,
+} from '@farelane/domain';
 
 import type { CommandHandler } from '../context';
 import { runTripCommand } from './runTripCommand';
 import { saveTrip } from './saveTrip';
 import { assertOperatorNotSuspended, assertTripState, createTripStatusError } from './tripGuards';
-import { formatItinerary, notifyTripParty } from './tripNotifications';
+import { notifyTripParty } from './tripNotifications';
 
 export const changeVehicle: CommandHandler<'changeVehicle'> = (
   context,

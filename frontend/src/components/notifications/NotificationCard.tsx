@@ -1,7 +1,5 @@
 import {
-  type EpochMs,
-  formatRelativeDate,
-  formatTime,
+  formatRelativeDateTime,
   MINUTE_MS,
   type NotificationKind,
   type UserNotification,
@@ -28,9 +26,6 @@ const symbolByKind: Record<NotificationKind, { icon: IconName; tone: Tone }> = {
   accountUpdate: { icon: 'business-outline', tone: 'primary' },
 };
 
-const formatSentAt = (at: EpochMs, now: EpochMs): string =>
-  `${formatRelativeDate(at, now)}, ${formatTime(at)}`;
-
 interface NotificationCardProps {
   notification: UserNotification;
   onOpen: (notification: UserNotification) => void;
@@ -43,7 +38,7 @@ export const NotificationCard = memo(function NotificationCard({
   const styles = useStyles();
   const { kind, title, body, read: isRead, at } = notification;
   const { icon, tone } = symbolByKind[kind];
-  const sentAt = formatSentAt(at, useServerNow(MINUTE_MS));
+  const sentAt = formatRelativeDateTime(at, useServerNow(MINUTE_MS));
   return (
     <Card
       label={`${isRead ? '' : 'Unread. '}${title}. ${body} ${sentAt}`}

@@ -1,4 +1,4 @@
-import { isAwaitingPickup, isTripTracked, type Trip } from '@farelane/domain';
+import { getTraveller, isAwaitingPickup, isTripTracked, type Trip } from '@farelane/domain';
 import { useState } from 'react';
 
 import { usePickupCodeForm } from '../../hooks/usePickupCodeForm';
@@ -16,7 +16,6 @@ import { TrackingNotice } from './TrackingNotice';
 import { TravellerHeader } from './TravellerHeader';
 import { TripDetails } from './TripDetails';
 import { TripMapLayout } from './TripMapLayout';
-import { getTraveller } from './tripWording';
 
 /** While the car moves, the map matters more than the sheet. */
 const DRIVING_SHEET_RATIO = 0.58;

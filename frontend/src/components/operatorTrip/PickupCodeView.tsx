@@ -11,7 +11,7 @@ const LOCK_DURATION = formatCount(durations.pickupCodeLock / MINUTE_MS, 'minute'
 function formatTriesLeft(triesLeft: number, { codeLockCount }: Trip): string {
   const isLastLock = codeLockCount + 1 >= limits.maxPickupCodeLocks;
   const consequence = isLastLock ? 'you need a new code' : `entry locks for ${LOCK_DURATION}`;
-  return `${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left. Then ${consequence}.`;
+  return `${formatCount(triesLeft, 'try', 'tries')} left. Then ${consequence}.`;
 }
 
 export function PickupCodeView({ trip, form }: { trip: Trip; form: PickupCodeForm }) {

@@ -1,9 +1,15 @@
-import { formatDuration, HOUR_MS, MINUTE_MS, type Trip } from '@farelane/domain';
+import {
+  formatDuration,
+  formatRelativeDateTime,
+  HOUR_MS,
+  MINUTE_MS,
+  type Trip,
+} from '@farelane/domain';
 
 import { useServerNow } from '../../hooks/useServerTime';
 import { Badge } from '../ui/Badge';
 import { StageHeading } from './StageHeading';
-import { formatDayAndTime, getTravellerName } from './tripWording';
+import { getTravellerName } from './tripWording';
 
 const MAX_SHOWN_LEAD_MS = 12 * HOUR_MS;
 
@@ -19,7 +25,7 @@ export function ScheduledView({ trip }: { trip: Trip }) {
     );
   return (
     <StageHeading
-      title={formatDayAndTime(trip.pickupAt, now)}
+      title={formatRelativeDateTime(trip.pickupAt, now)}
       detail={`Start the pickup as you set off, so ${getTravellerName(trip)} can follow the car.`}
       trailing={leadMs < MAX_SHOWN_LEAD_MS && badge}
     />

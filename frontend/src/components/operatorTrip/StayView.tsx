@@ -1,14 +1,13 @@
-import { MINUTE_MS, type Trip } from '@farelane/domain';
+import { formatRelativeDateTime, MINUTE_MS, type Trip } from '@farelane/domain';
 
 import { useServerNow } from '../../hooks/useServerTime';
 import { StageHeading } from './StageHeading';
-import { formatDayAndTime } from './tripWording';
 
 export function StayView({ trip }: { trip: Trip }) {
   const now = useServerNow(MINUTE_MS);
   return (
     <StageHeading
-      title={`Return: ${formatDayAndTime(trip.returnAt ?? now, now)}`}
+      title={`Return: ${formatRelativeDateTime(trip.returnAt ?? now, now)}`}
       detail={`You’ve reached ${trip.dropoff.label}. Location sharing is paused until the return.`}
     />
   );

@@ -1,23 +1,7 @@
-import {
-  type CancellationRule,
-  formatRelativeDate,
-  formatTime,
-  type EpochMs,
-  getFirstName,
-  type Person,
-  type Trip,
-} from '@farelane/domain';
-
-/** The person in the car: the passenger if the rider booked for someone else. */
-export const getTraveller = ({ contact }: Trip): Person | null =>
-  contact && (contact.passenger ?? contact.rider);
+import { type CancellationRule, getFirstName, getTraveller, type Trip } from '@farelane/domain';
 
 export const getTravellerName = (trip: Trip): string =>
   getFirstName(getTraveller(trip)?.name ?? '') || 'the rider';
-
-/** "Today, 7:30 AM" */
-export const formatDayAndTime = (time: EpochMs, now: EpochMs): string =>
-  `${formatRelativeDate(time, now)}, ${formatTime(time)}`;
 
 const RIDER_CANCELLED = 'The rider cancelled';
 const FARELANE_CANCELLED = 'Farelane cancelled this trip';

@@ -1,7 +1,13 @@
-import { formatAmount, formatDateTime, formatRoute, type Trip } from '@farelane/domain';
+import {
+  formatAmount,
+  formatDateTime,
+  formatRoute,
+  hasExtraCharges,
+  type Trip,
+} from '@farelane/domain';
 
 import { CarIllustration } from '../illustrations/CarIllustration';
-import { formatExtraCharges, getCompanyName, hasExtraCharges } from '../quotes/quoteWording';
+import { formatExtraCharges, getCompanyName } from '../quotes/quoteWording';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Row } from '../ui/Row';

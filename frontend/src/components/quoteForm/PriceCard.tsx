@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   formatAmount,
   formatAmountDigits,
   getPriceStep,
@@ -32,7 +33,7 @@ export function PriceCard({ form, offer }: { form: FormikProps<QuoteValues>; off
     .filter((quickPrice) => quickPrice <= max);
   const setPriceText = (text: string) => void form.setFieldValue('price', text);
   const setPrice = (amount: MinorUnits) =>
-    setPriceText(formatAmountDigits(Math.min(max, Math.max(min, amount))));
+    setPriceText(formatAmountDigits(clampNumber(amount, min, max)));
 
   return (
     <Card>

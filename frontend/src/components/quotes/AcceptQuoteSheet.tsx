@@ -3,6 +3,7 @@ import {
   formatAmount,
   formatDateTime,
   getMaxTotal,
+  hasExtraCharges,
   MINUTE_MS,
   type Quote,
   type TripRequest,
@@ -25,7 +26,7 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 import { CancellationTermsList } from './CancellationTermsList';
 import { OperatorRating } from './OperatorRating';
 import { QuoteTermsList } from './QuoteTermsList';
-import { formatCar, formatOfferDifference, getCompanyName, hasExtraCharges } from './quoteWording';
+import { formatCar, formatOfferDifference, getCompanyName } from './quoteWording';
 
 interface AcceptQuoteSheetProps {
   request: TripRequest;

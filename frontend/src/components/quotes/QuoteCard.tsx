@@ -1,6 +1,7 @@
 import {
   formatAmount,
   getMaxTotal,
+  hasExtraCharges,
   listExtraCharges,
   type MinorUnits,
   type Quote,
@@ -26,7 +27,6 @@ import {
   formatOfferDifference,
   formatReliability,
   getCompanyName,
-  hasExtraCharges,
 } from './quoteWording';
 
 /** Below this window width, in font-scaled points, the terms need the space of the drawing. */

@@ -1,5 +1,6 @@
 import {
   formatAmount,
+  hasExtraCharges,
   type Quote,
   type QuoteSortKey,
   sortQuotes,
@@ -18,7 +19,7 @@ import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 import { QuoteCard } from './QuoteCard';
-import { getCompanyName, hasExtraCharges } from './quoteWording';
+import { getCompanyName } from './quoteWording';
 
 const SORT_OPTIONS = [
   { value: 'price', label: 'Price' },

@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   type FieldErrors,
   formatAmount,
   formatAmountDigits,
@@ -40,7 +41,7 @@ export function RaiseOfferSheet({
   const currentOffer = request.proposedPrice;
   const step = getPriceStep(currentOffer);
   const formatStepped = (amount: MinorUnits): string =>
-    formatAmountDigits(Math.min(limits.maxAmount, Math.max(currentOffer + step, amount)));
+    formatAmountDigits(clampNumber(amount, currentOffer + step, limits.maxAmount));
 
   const form = useDraftForm({
     draftKey: `raiseOffer:${request.id}`,

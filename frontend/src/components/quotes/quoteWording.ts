@@ -5,6 +5,7 @@ import {
   formatAmount,
   formatCount,
   getCancellationPercent,
+  hasExtraCharges,
   listExtraCharges,
   type MinorUnits,
   type OperatorSummary,
@@ -47,8 +48,6 @@ export const formatExtraCharges = (terms: QuoteTerms): string[] =>
   listExtraCharges(terms).map(
     ({ kind, cap }) => `${extraChargeLabels[kind]} extra, up to ${formatAmount(cap)}`,
   );
-
-export const hasExtraCharges = (terms: QuoteTerms): boolean => listExtraCharges(terms).length > 0;
 
 function describeCharges(terms: QuoteTerms): TermDescription[] {
   if (!hasExtraCharges(terms)) {

@@ -1,8 +1,7 @@
 import {
   formatAmount,
   formatDistance,
-  formatRelativeDate,
-  formatTime,
+  formatRelativeDateTime,
   MINUTE_MS,
   type Trip,
 } from '@farelane/domain';
@@ -30,7 +29,7 @@ export function ArrivalSummary({ trip }: { trip: Trip }) {
           You’ve arrived
         </Text>
         <Text color="secondaryText" align="center">
-          {finalPlace.label} · {formatRelativeDate(endedAt, now)}, {formatTime(endedAt)}
+          {finalPlace.label} · {formatRelativeDateTime(endedAt, now)}
         </Text>
       </Stack>
       <Card variant="outlined">

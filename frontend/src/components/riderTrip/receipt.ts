@@ -5,6 +5,7 @@ import {
   formatInRegion,
   formatRoute,
   getRefundableAmount,
+  getTraveller,
   type Trip,
   tripTypeLabels,
 } from '@farelane/domain';
@@ -40,7 +41,7 @@ export function listTripLines(trip: Trip): ReceiptLine[] {
       endedAt === null ? null : formatReceiptTime(endedAt),
     ],
     ['Trip', `${tripTypeLabels[trip.tripType]} · ${formatDistance(trip.distanceKm)}`],
-    ['Passenger', (trip.contact?.passenger ?? trip.contact?.rider)?.name],
+    ['Passenger', getTraveller(trip)?.name],
     ['Operator', getCompanyName(trip.operator)],
     ['Driver', vehicle.driverName],
     ['Car', formatCar(vehicle)],

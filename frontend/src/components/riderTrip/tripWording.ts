@@ -8,7 +8,7 @@ import {
   formatDistance,
   formatDuration,
   formatPhone,
-  formatRelativeDate,
+  formatRelativeDateTime,
   formatRoute,
   formatTime,
   getFirstName,
@@ -38,9 +38,6 @@ export interface LiveTripStatus extends TripStatusText {
 /** Account deletion empties the name. */
 export const getDriverFirstName = ({ vehicle }: Trip): string =>
   getFirstName(vehicle.driverName) || 'Your driver';
-
-const formatDayAndTime = (time: EpochMs, now: EpochMs): string =>
-  `${formatRelativeDate(time, now)}, ${formatTime(time)}`;
 
 export const cancellationTextByRule: Record<CancellationRule, TripStatusText> = {
   beforePayment: { title: 'You cancelled this trip', detail: 'You cancelled before paying.' },
@@ -87,7 +84,7 @@ export const cancellationTextByRule: Record<CancellationRule, TripStatusText> = 
 /** The stage in plain words, without the vehicle's position. */
 export function describeStage(trip: Trip, now: EpochMs): TripStatusText {
   const driver = getDriverFirstName(trip);
-  const pickupDetail = `Pickup at ${trip.pickup.label} · ${formatDayAndTime(trip.pickupAt, now)}`;
+  const pickupDetail = `Pickup at ${trip.pickup.label} · ${formatRelativeDateTime(trip.pickupAt, now)}`;
   switch (getTripStage(trip)) {
     case 'awaitingPayment':
       return {
@@ -110,14 +107,14 @@ export function describeStage(trip: Trip, now: EpochMs): TripStatusText {
     case 'stay':
       return {
         title: `You’ve reached ${trip.dropoff.label}`,
-        detail: `Return · ${formatDayAndTime(trip.returnAt ?? now, now)}\nTracking is paused until then`,
+        detail: `Return · ${formatRelativeDateTime(trip.returnAt ?? now, now)}\nTracking is paused until then`,
       };
     case 'return':
       return { title: 'You’re on your way back', detail: `To ${trip.pickup.label}` };
     case 'completed':
       return {
         title: 'Trip completed',
-        detail: `Ended · ${formatDayAndTime(trip.endedAt ?? now, now)}`,
+        detail: `Ended · ${formatRelativeDateTime(trip.endedAt ?? now, now)}`,
       };
     case 'cancelled':
       return cancellationTextByRule[trip.cancellation?.rule ?? 'adminClosed'];

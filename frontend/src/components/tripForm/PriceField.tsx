@@ -1,4 +1,5 @@
 import {
+  clampNumber,
   formatAmount,
   formatAmountDigits,
   getPriceStep,
@@ -31,7 +32,7 @@ export function PriceField({ tripForm }: { tripForm: TripFormState }) {
   function stepPrice(direction: 1 | -1): void {
     const currentPrice = price ?? guide?.suggested ?? 0;
     const step = getPriceStep(currentPrice);
-    const newPrice = Math.min(limits.maxAmount, Math.max(step, currentPrice + direction * step));
+    const newPrice = clampNumber(currentPrice + direction * step, step, limits.maxAmount);
     changePrice(formatAmountDigits(newPrice));
   }
 

@@ -1,3 +1,4 @@
+import { clampNumber } from '@farelane/domain';
 import { StyleSheet } from 'react-native';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { playSelectionHaptic } from '../../services/haptics';
@@ -33,7 +34,7 @@ export function Stepper({
 
   function changeValue(difference: number) {
     playSelectionHaptic();
-    onChange(Math.min(max, Math.max(min, value + difference)));
+    onChange(clampNumber(value + difference, min, max));
   }
 
   return (
