@@ -2,6 +2,7 @@ import { type HttpsOptions, onRequest } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
 import type { ServiceContext } from '../services/context';
+import { getErrorStack } from '../services/getErrorStack';
 import { getPublicPage } from '../services/share/getPublicPage';
 import { renderUnavailablePage } from '../services/share/messagePages';
 import { pageHeaders } from '../services/share/renderDocument';
@@ -22,7 +23,7 @@ export function createShareFunction(options: HttpsOptions, getContext: () => Ser
     } catch (error) {
       // The path holds the share token, so it stays out of the log.
       logger.error('Share page failed', {
-        stack: error instanceof Error ? error.stack : String(error),
+        stack: getErrorStack(error),
       });
       response.status(503).send(renderUnavailablePage());
     }

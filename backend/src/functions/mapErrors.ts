@@ -3,6 +3,8 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 
+import { getErrorStack } from '../services/getErrorStack';
+
 const isContentionError = (error: unknown): boolean =>
   error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
 
@@ -17,7 +19,7 @@ export function toHttpsError(error: unknown, operation: string): HttpsError {
   }
   logger.error('Call failed', {
     operation,
-    stack: error instanceof Error ? error.stack : String(error),
+    stack: getErrorStack(error),
   });
   return new HttpsError('internal', `${operation} failed`, { reason: 'unexpected' });
 }

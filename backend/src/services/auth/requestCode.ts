@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 
 import {
   type CallableOutputs,
@@ -11,13 +11,11 @@ import {
 import * as logger from 'firebase-functions/logger';
 
 import { getSignInChallenges } from '../../repositories/signInRecords';
+import { generateDigits } from '../generateDigits';
 import { createCodeMessage } from './createCodeMessage';
 import { listSendingLimits, releaseCode, reserveCode } from './sendingLimits';
 import type { SignInContext } from './signInContext';
 import { hashCode, hashIdentifier } from './signInHashes';
-
-const generateCode = (): string =>
-  String(randomInt(10 ** limits.signInCodeLength)).padStart(limits.signInCodeLength, '0');
 
 function assertSupportedCountry(phone: string, smsCountries: string[]): void {
   const country = getPhoneCountry(phone);
@@ -38,7 +36,7 @@ export async function requestCode(
   }
   const reservations = await reserveCode(context, listSendingLimits(settings, identifier, origin));
 
-  const code = generateCode();
+  const code = generateDigits(limits.signInCodeLength);
   try {
     await mail.send(createCodeMessage(identifier, code, settings.SMS_ADDRESS_TEMPLATE));
   } catch (error) {

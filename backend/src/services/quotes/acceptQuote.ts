@@ -4,7 +4,6 @@ import {
   type EpochMs,
   formatAmount,
   formatItinerary,
-  getRequestStatus,
   isTripActive,
   type OperatorProfile,
   type Quote,
@@ -18,6 +17,7 @@ import { readDocuments } from '../../repositories/typedReferences';
 import type { CommandHandler } from '../context';
 import { assertFound, assertOwner, assertRole } from '../guards';
 import { requirePaymentGateway } from '../payments/callGateway';
+import { assertRequestOpen } from '../requests/requestGuards';
 import { saveTrip } from '../trips/saveTrip';
 import { createTripSecrets } from '../trips/tripSecrets';
 import { runUnitOfWork, type UnitOfWork } from '../unitOfWork';
@@ -135,10 +135,7 @@ export const acceptQuote: CommandHandler<'acceptQuote'> = async (
     const liveTripId = await findLiveTripId(unit, request, quote);
     if (liveTripId !== null) return { tripId: liveTripId };
 
-    const status = getRequestStatus(request, unit.now);
-    if (status !== 'open') {
-      throw new CommandError('requestNotOpen', `Request ${requestId} has status ${status}`);
-    }
+    assertRequestOpen(request, unit.now);
     if (quote.status !== 'sent' || profile?.status !== 'approved') {
       throw new CommandError(
         'quoteUnavailable',

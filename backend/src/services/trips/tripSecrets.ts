@@ -1,16 +1,16 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { limits, type Trip, type TripSecrets } from '@farelane/domain';
 
 import { readDocuments } from '../../repositories/typedReferences';
+import { generateDigits } from '../generateDigits';
 import { assertFound } from '../guards';
 import type { UnitOfWork } from '../unitOfWork';
 
 const SHARE_TOKEN_BYTE_COUNT = 16;
 
 export function generatePickupCode(previousCode?: string): string {
-  const { pickupCodeLength } = limits;
-  const code = String(randomInt(10 ** pickupCodeLength)).padStart(pickupCodeLength, '0');
+  const code = generateDigits(limits.pickupCodeLength);
   return code === previousCode ? generatePickupCode(previousCode) : code;
 }
 

@@ -2,6 +2,7 @@ import * as logger from 'firebase-functions/logger';
 
 import { type AccountDeletion, getAccountDeletions } from '../../repositories/accountRecords';
 import type { ServiceContext } from '../context';
+import { getErrorStack } from '../getErrorStack';
 import { listErasureSteps } from './erasureSteps';
 
 /**
@@ -18,7 +19,7 @@ export async function eraseAccountData(
   } catch (error) {
     logger.error('Account erasure failed', {
       userId: deletion.userId,
-      stack: error instanceof Error ? error.stack : String(error),
+      stack: getErrorStack(error),
     });
   }
 }
