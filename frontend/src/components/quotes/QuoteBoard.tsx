@@ -15,8 +15,9 @@ import { useAnnouncement } from '../ui/useAnnouncement';
 import { AcceptQuoteSheet } from './AcceptQuoteSheet';
 import { BoardEmptyState } from './BoardEmptyState';
 import { BoardFooter, type RequestSheetName } from './BoardFooter';
-import { CancelRequestSheet, DeleteRequestSheet } from './CloseRequestSheets';
+import { CancelRequestSheet } from './CancelRequestSheet';
 import { DeclinesBanner } from './DeclinesBanner';
+import { DeleteRequestSheet } from './DeleteRequestSheet';
 import { OperatorSheet } from './OperatorSheet';
 import { QuoteList } from './QuoteList';
 import { RaiseOfferSheet } from './RaiseOfferSheet';
@@ -40,6 +41,10 @@ export function QuoteBoard({ request }: { request: TripRequest }) {
   const closedTitle = isOpen || status === 'booked' ? null : closedTitleByStatus[status];
   const closeSheet = () => setSheetName(null);
   useAnnouncement(closedTitle);
+
+  function closeBoard() {
+    if (navigation.isFocused()) navigation.goBack();
+  }
 
   function openPayment(tripId: string) {
     setTappedQuote(null);
@@ -106,7 +111,9 @@ export function QuoteBoard({ request }: { request: TripRequest }) {
       )}
       {sheetName === 'raiseOffer' && <RaiseOfferSheet request={request} onClose={closeSheet} />}
       {sheetName === 'cancel' && <CancelRequestSheet requestId={request.id} onClose={closeSheet} />}
-      {sheetName === 'delete' && <DeleteRequestSheet requestId={request.id} onClose={closeSheet} />}
+      {sheetName === 'delete' && (
+        <DeleteRequestSheet requestId={request.id} onClose={closeSheet} onDeleted={closeBoard} />
+      )}
     </StackScreen>
   );
 }

@@ -1,12 +1,12 @@
-import type { TripRequest } from '@farelane/domain';
+import { formatRoute, type TripRequest } from '@farelane/domain';
 import { useState } from 'react';
 
 import { PagedCardList } from '../../components/data/PagedCardList';
 import { StackScreen } from '../../components/data/StackScreen';
-import { DeletePastRequestSheet } from '../../components/history/DeletePastRequestSheet';
 import { HistoryRow } from '../../components/history/HistoryRow';
 import { useHistory } from '../../components/history/useHistory';
 import { EmptyIllustration } from '../../components/illustrations/EmptyIllustration';
+import { DeleteRequestSheet } from '../../components/quotes/DeleteRequestSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import type { ScreenProps } from '../../navigation/routes';
 
@@ -33,8 +33,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         }
       />
       {requestToDelete && (
-        <DeletePastRequestSheet
-          request={requestToDelete}
+        <DeleteRequestSheet
+          requestId={requestToDelete.id}
+          requestName={formatRoute(requestToDelete)}
           onClose={() => setRequestToDelete(null)}
         />
       )}

@@ -1,22 +1,28 @@
-import { formatRoute, type TripRequest } from '@farelane/domain';
-
 import { useCommand } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 
-interface DeletePastRequestSheetProps {
-  request: TripRequest;
+interface DeleteRequestSheetProps {
+  requestId: string;
+  /** Names the request where the screen shows several. */
+  requestName?: string;
   onClose: () => void;
+  onDeleted?: () => void;
 }
 
-export function DeletePastRequestSheet({ request, onClose }: DeletePastRequestSheetProps) {
+export function DeleteRequestSheet({
+  requestId,
+  requestName = 'It',
+  onClose,
+  onDeleted = onClose,
+}: DeleteRequestSheetProps) {
   const isOffline = useIsOffline();
   const deleteRequest = useCommand('deleteRequest');
 
   async function sendDeletion(): Promise<void> {
-    if (!(await deleteRequest.run({ requestId: request.id })).isOk) return;
-    onClose();
+    if (!(await deleteRequest.run({ requestId })).isOk) return;
+    onDeleted();
     showToast({ tone: 'success', title: 'Request deleted' });
   }
 
@@ -25,7 +31,7 @@ export function DeletePastRequestSheet({ request, onClose }: DeletePastRequestSh
       isVisible
       isDestructive
       title="Delete this request?"
-      message={`${formatRoute(request)} leaves your history, with its quotes. This can’t be undone.`}
+      message={`${requestName} leaves your history, with its quotes. This can’t be undone.`}
       confirmLabel="Yes, delete request"
       cancelLabel="Keep request"
       isLoading={deleteRequest.isPending}
