@@ -13,7 +13,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useUser } from '../../hooks/useUser';
 import { saveTrustedContact } from '../../services/profileWrites';
 import { SendButton } from '../data/SendButton';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Sheet } from '../ui/Sheet';
 import { NameAndPhoneFields } from './NameAndPhoneFields';
 import { personDraftSchema } from './personDraftSchema';
@@ -73,7 +73,7 @@ export function ContactSheet({ target, contacts, onClose }: ContactSheetProps) {
       }
     >
       <NameAndPhoneFields form={form} isOwnDetails={false} />
-      {save.errorMessage ? <Banner tone="danger" title={save.errorMessage} /> : null}
+      <ErrorBanner message={save.errorMessage} />
     </Sheet>
   );
 }

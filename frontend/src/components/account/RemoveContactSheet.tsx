@@ -4,7 +4,7 @@ import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { deleteTrustedContact } from '../../services/profileWrites';
 import { clearDraft } from '../../store/draftStore';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 import { getContactDraftKey } from './ContactSheet';
 
 interface RemoveContactSheetProps {
@@ -25,14 +25,13 @@ export function RemoveContactSheet({ contact, onClose }: RemoveContactSheetProps
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       title="Remove this contact?"
       message={`${contact.name} won’t be offered when you share a trip. Links you already sent keep working.`}
       confirmLabel="Remove contact"
       cancelLabel="Keep contact"
       isDestructive
-      isDisabled={isOffline}
       isLoading={removal.isPending && !isOffline}
       error={removal.errorMessage}
       onConfirm={removeContact}

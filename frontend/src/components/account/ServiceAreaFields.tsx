@@ -3,17 +3,16 @@ import type { FormikProps } from 'formik';
 import { useState } from 'react';
 
 import { PlacePickerModal } from '../places/PlacePickerModal';
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldMessage } from '../ui/FieldMessage';
 import { PressableField } from '../ui/PressableField';
-import { Row } from '../ui/Row';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Stepper } from '../ui/Stepper';
 import type { BusinessValues } from './businessValues';
 import { ServiceAreaMap } from './ServiceAreaMap';
 
 const RADIUS_STEP_KM = 5;
-const COMMON_RADII_KM = [25, 50, 100, 200];
+const RADIUS_OPTIONS = [25, 50, 100, 200].map((value) => ({ value, label: `${value} km` }));
 
 interface ServiceAreaFieldsProps<Values> {
   form: Pick<FormikProps<Values>, 'values' | 'setValues' | 'getFieldMeta'>;
@@ -57,17 +56,13 @@ export function ServiceAreaFields<Values extends BusinessValues>({
         step={RADIUS_STEP_KM}
         onChange={(radiusKm) => changeValues({ serviceRadiusKm: radiusKm })}
       />
-      <Row gap="sm" canWrap role="radiogroup" aria-label="Common radii">
-        {COMMON_RADII_KM.map((radiusKm) => (
-          <Chip
-            key={radiusKm}
-            label={`${radiusKm} km`}
-            isSelected={radiusKm === serviceRadiusKm}
-            isFlexible
-            onPress={() => changeValues({ serviceRadiusKm: radiusKm })}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Common radii"
+        options={RADIUS_OPTIONS}
+        value={serviceRadiusKm}
+        onChange={(radiusKm) => changeValues({ serviceRadiusKm: radiusKm })}
+        canWrap
+      />
       <FieldMessage hint="You see requests whose pickup is inside this area." />
       <PlacePickerModal
         isVisible={isPickerVisible}

@@ -9,9 +9,8 @@ import { z } from 'zod';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { RefundField } from './RefundField';
 import { formatRefundClause, parseRefund, validateRefund } from './refundInput';
@@ -27,7 +26,6 @@ interface AnswerReportSheetProps {
 
 /** Open while it is mounted. */
 export function AnswerReportSheet({ trip, reportId, onClose }: AnswerReportSheetProps) {
-  const isOffline = useIsOffline();
   const command = useCommand('resolveReport');
   const refundableAmount = getRefundableAmount(trip);
   const form = useDraftForm({
@@ -48,12 +46,11 @@ export function AnswerReportSheet({ trip, reportId, onClose }: AnswerReportSheet
   });
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       title="Answer report"
       confirmLabel={`Send ${formatRefundClause(form.values.refundText)}`}
       isLoading={command.isPending}
-      isDisabled={isOffline}
       error={command.errorMessage}
       onConfirm={form.submitForm}
       onClose={onClose}
@@ -66,6 +63,6 @@ export function AnswerReportSheet({ trip, reportId, onClose }: AnswerReportSheet
         characterLimit={limits.maxTextLength}
       />
       <RefundField form={form} refundableAmount={refundableAmount} />
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

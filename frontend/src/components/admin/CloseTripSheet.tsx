@@ -10,9 +10,8 @@ import { z } from 'zod';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { RefundField } from './RefundField';
@@ -32,7 +31,6 @@ const outcomeOptions = [
 
 /** Open while it is mounted. */
 export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
-  const isOffline = useIsOffline();
   const command = useCommand('closeTrip');
   const refundableAmount = getRefundableAmount(trip);
   const canComplete = canTransitionTrip(trip.status, 'completed');
@@ -55,14 +53,13 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
   const { outcome, refundText } = form.values;
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       title="Close trip"
       message={`${canComplete ? '' : 'It hasn’t started, so it can only be cancelled. '}Both sides are told, and this can’t be undone.`}
       confirmLabel={`${outcome === 'completed' ? 'Complete' : 'Cancel'} ${formatRefundClause(refundText)}`}
       isDestructive={outcome === 'cancelled'}
       isLoading={command.isPending}
-      isDisabled={isOffline}
       error={command.errorMessage}
       onConfirm={form.submitForm}
       onClose={onClose}
@@ -83,6 +80,6 @@ export function CloseTripSheet({ trip, onClose }: { trip: Trip; onClose: () => v
         characterLimit={limits.maxTextLength}
       />
       <RefundField form={form} refundableAmount={refundableAmount} />
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

@@ -2,10 +2,9 @@ import type { CommandInput, OperatorProfile } from '@farelane/domain';
 import type { ComponentProps } from 'react';
 
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
+import { SendSheet } from '../data/SendSheet';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { InfoRow } from '../ui/InfoRow';
 
 export interface OperatorDecision {
@@ -50,7 +49,6 @@ export function OperatorDecisionSheet({
   status,
   onClose,
 }: OperatorDecision & { onClose: () => void }) {
-  const isOffline = useIsOffline();
   const command = useCommand('setOperatorStatus');
   const { verb, consequences } = textByStatus[status];
 
@@ -61,13 +59,12 @@ export function OperatorDecisionSheet({
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       title={`${verb} this operator?`}
       confirmLabel={`${verb} operator`}
       isDestructive={status === 'suspended'}
       isLoading={command.isPending}
-      isDisabled={isOffline}
       error={command.errorMessage}
       onConfirm={saveDecision}
       onClose={onClose}
@@ -82,6 +79,6 @@ export function OperatorDecisionSheet({
       {consequences.map((consequence) => (
         <InfoRow key={consequence.title} {...consequence} />
       ))}
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

@@ -5,8 +5,8 @@ import { usePagedLiveData } from '../../hooks/useLiveData';
 import { getOperatorsSource } from '../../services/sources/adminSources';
 import { PagedCardList } from '../data/PagedCardList';
 import { EmptyIllustration } from '../illustrations/EmptyIllustration';
+import { ChipGroup } from '../ui/ChipGroup';
 import { EmptyState } from '../ui/EmptyState';
-import { FilterChips } from './FilterChips';
 import { OperatorCard } from './OperatorCard';
 import { type OperatorDecision, OperatorDecisionSheet } from './OperatorDecisionSheet';
 
@@ -28,7 +28,7 @@ export function OperatorList() {
   const operators = usePagedLiveData((maxCount) => getOperatorsSource(status, maxCount));
   return (
     <>
-      <FilterChips label="Status" options={statusOptions} value={status} onChange={setStatus} />
+      <ChipGroup label="Status" options={statusOptions} value={status} onChange={setStatus} />
       <PagedCardList
         key={status}
         list={operators}

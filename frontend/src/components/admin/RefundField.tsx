@@ -1,10 +1,9 @@
 import { formatAmount, formatAmountDigits, type MinorUnits, region } from '@farelane/domain';
 import type { FormikProps } from 'formik';
 
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldMessage } from '../ui/FieldMessage';
 import { FormTextField } from '../ui/FormTextField';
-import { Row } from '../ui/Row';
 import { parseRefund } from './refundInput';
 
 interface RefundFieldProps<Values> {
@@ -20,24 +19,19 @@ export function RefundField<Values extends { refundText: string }>({
     return <FieldMessage hint="Nothing is left to refund on this trip." />;
 
   const { setValue } = form.getFieldHelpers<string>('refundText');
-  const choices = [
-    { label: 'No refund', amount: 0 },
-    { label: 'Half', amount: Math.floor(refundableAmount / 2) },
-    { label: 'Full', amount: refundableAmount },
+  const options = [
+    { label: 'No refund', value: 0 },
+    { label: 'Half', value: Math.floor(refundableAmount / 2) },
+    { label: 'Full', value: refundableAmount },
   ];
   return (
     <>
-      <Row gap="sm" role="radiogroup" aria-label="Common refunds">
-        {choices.map(({ label, amount }) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={parseRefund(form.values.refundText) === amount}
-            isFlexible
-            onPress={() => void setValue(amount === 0 ? '' : formatAmountDigits(amount))}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Common refunds"
+        options={options}
+        value={parseRefund(form.values.refundText)}
+        onChange={(amount) => void setValue(amount === 0 ? '' : formatAmountDigits(amount))}
+      />
       <FormTextField
         form={form}
         name="refundText"

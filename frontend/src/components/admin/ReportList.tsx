@@ -7,8 +7,8 @@ import { getReportsSource } from '../../services/sources/adminSources';
 import { PagedCardList } from '../data/PagedCardList';
 import { EmptyIllustration } from '../illustrations/EmptyIllustration';
 import { Card } from '../ui/Card';
+import { ChipGroup } from '../ui/ChipGroup';
 import { EmptyState } from '../ui/EmptyState';
-import { FilterChips } from './FilterChips';
 import { formatReportLabel, ReportSummary } from './ReportSummary';
 
 const statusOptions = [
@@ -39,7 +39,7 @@ export function ReportList() {
   const reports = usePagedLiveData((maxCount) => getReportsSource(status, maxCount));
   return (
     <>
-      <FilterChips label="Status" options={statusOptions} value={status} onChange={setStatus} />
+      <ChipGroup label="Status" options={statusOptions} value={status} onChange={setStatus} />
       <PagedCardList
         key={status}
         list={reports}

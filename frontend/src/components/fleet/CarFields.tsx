@@ -3,10 +3,9 @@ import type { FormikProps } from 'formik';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldMessage } from '../ui/FieldMessage';
 import { FormTextField } from '../ui/FormTextField';
-import { Row } from '../ui/Row';
 
 interface CarFieldsProps<Values> {
   form: Pick<FormikProps<Values>, 'values' | 'getFieldMeta' | 'getFieldHelpers'>;
@@ -23,17 +22,15 @@ export function CarFields<Values extends Car>({
   const plateRef = useRef<TextInput>(null);
   return (
     <>
-      <Row gap="sm" canWrap role="radiogroup" aria-label="Car type">
-        {carTypes.slice(carTypes.indexOf(minimumCarType)).map((carType) => (
-          <Chip
-            key={carType}
-            label={carTypeLabels[carType]}
-            isSelected={carType === form.values.carType}
-            isFlexible
-            onPress={() => void form.getFieldHelpers('carType').setValue(carType)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Car type"
+        options={carTypes
+          .slice(carTypes.indexOf(minimumCarType))
+          .map((value) => ({ value, label: carTypeLabels[value] }))}
+        value={form.values.carType}
+        onChange={(carType) => void form.getFieldHelpers('carType').setValue(carType)}
+        canWrap
+      />
       <FieldMessage error={form.getFieldMeta('carType').error} />
       <FormTextField
         form={form}

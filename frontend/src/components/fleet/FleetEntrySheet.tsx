@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { Action } from '../../hooks/useAction';
 import { SendButton } from '../data/SendButton';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
@@ -30,7 +30,6 @@ export function FleetEntrySheet({
 }: FleetEntrySheetProps) {
   const [isRemoving, setIsRemoving] = useState(false);
   const { errorMessage } = isRemoving ? removeAction : saveAction;
-  const errorBanner = errorMessage ? <Banner tone="danger" title={errorMessage} /> : null;
 
   async function removeEntry(id: string) {
     if ((await removeAction.run(id)).isOk) onClose();
@@ -39,7 +38,7 @@ export function FleetEntrySheet({
   if (entry && isRemoving) {
     const footer = (
       <>
-        {errorBanner}
+        <ErrorBanner message={errorMessage} />
         <SendButton
           label="Remove"
           variant="danger"
@@ -60,7 +59,7 @@ export function FleetEntrySheet({
 
   const footer = (
     <>
-      {errorBanner}
+      <ErrorBanner message={errorMessage} />
       <SendButton label={`Save ${noun}`} isLoading={saveAction.isPending} onPress={onSave} />
     </>
   );

@@ -3,6 +3,7 @@ import { formatDistance, hasValidArrival, type Trip } from '@farelane/domain';
 import { useArrivalReport } from '../../hooks/useArrivalReport';
 import { SendButton } from '../data/SendButton';
 import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 
 /** Beside the code boxes, offers the arrival report for as long as none has counted. */
 export function ArrivalNotice({ trip }: { trip: Trip }) {
@@ -17,7 +18,7 @@ export function ArrivalNotice({ trip }: { trip: Trip }) {
           detail={`You were ${formatDistance(trip.arrivalDistanceKm)} from the pickup. Report it again when you’re there.`}
         />
       )}
-      {arrival.error ? <Banner tone="danger" title={arrival.error} /> : null}
+      <ErrorBanner message={arrival.error} />
       <SendButton
         label="I’ve arrived"
         variant="secondary"

@@ -12,10 +12,9 @@ import { z } from 'zod';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { SendSheet } from '../data/SendSheet';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
 import { FormTextField } from '../ui/FormTextField';
@@ -31,7 +30,6 @@ interface CancelTripSheetProps {
 }
 
 export function CancelTripSheet({ trip, cause, onClose }: CancelTripSheetProps) {
-  const isOffline = useIsOffline();
   const cancelTrip = useCommand('cancelTripAsOperator');
   const isRiderAbsent = cause === 'riderAbsent';
   const form = useDraftForm({
@@ -56,7 +54,7 @@ export function CancelTripSheet({ trip, cause, onClose }: CancelTripSheetProps) 
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       isDestructive
       onClose={onClose}
@@ -67,7 +65,6 @@ export function CancelTripSheet({ trip, cause, onClose }: CancelTripSheetProps) 
       }
       cancelLabel={isRiderAbsent ? 'Keep waiting' : 'Keep trip'}
       isLoading={cancelTrip.isPending}
-      isDisabled={isOffline}
       error={cancelTrip.errorMessage}
       onConfirm={() => void form.submitForm()}
     >
@@ -93,6 +90,6 @@ export function CancelTripSheet({ trip, cause, onClose }: CancelTripSheetProps) 
           <DetailRow label="You keep" value={formatAmount(paidAmount - refundAmount)} isTotal />
         </Card>
       )}
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

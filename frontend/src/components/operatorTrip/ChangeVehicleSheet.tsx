@@ -2,8 +2,8 @@ import type { Trip } from '@farelane/domain';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
+import { SendSheet } from '../data/SendSheet';
 import { useRememberVehicle } from '../fleet/useRememberVehicle';
 import { VehicleFields } from '../fleet/VehicleFields';
 import {
@@ -12,10 +12,8 @@ import {
   validateVehicleValues,
   vehicleValuesSchema,
 } from '../fleet/vehicleValues';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 export function ChangeVehicleSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
-  const isOffline = useIsOffline();
   const changeVehicle = useCommand('changeVehicle');
   const rememberVehicle = useRememberVehicle();
   const minimumCarType = trip.vehicle.carType;
@@ -38,18 +36,17 @@ export function ChangeVehicleSheet({ trip, onClose }: { trip: Trip; onClose: () 
   });
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       onClose={onClose}
       title="Change car or driver"
       message="The rider is told, and may then cancel with a full refund."
       confirmLabel="Save and tell the rider"
       isLoading={changeVehicle.isPending}
-      isDisabled={isOffline}
       error={changeVehicle.errorMessage}
       onConfirm={() => void form.submitForm()}
     >
       <VehicleFields form={form} itinerary={trip} minimumCarType={minimumCarType} />
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

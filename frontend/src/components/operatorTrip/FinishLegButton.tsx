@@ -10,7 +10,6 @@ import {
 import { useState } from 'react';
 
 import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useTripPings } from '../../hooks/useTripPings';
 import { isTrackedByThisPhone } from '../../hooks/useTripTracking';
 import { sendCommand } from '../../services/callables';
@@ -19,8 +18,8 @@ import { getServerNow } from '../../store/clockStore';
 import { waitForPingUpload } from '../../store/pingUploader';
 import { useTrackingStore } from '../../store/tripTracker';
 import { SendButton } from '../data/SendButton';
-import { Banner } from '../ui/Banner';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
+import { ErrorBanner } from '../ui/ErrorBanner';
 
 const textByCommand = {
   reachDestination: {
@@ -44,7 +43,6 @@ interface FinishLegButtonProps {
 
 /** Ends the drive after its pings are uploaded. Away from the destination it asks first. */
 export function FinishLegButton({ trip, commandName }: FinishLegButtonProps) {
-  const isOffline = useIsOffline();
   const [latestPing] = useTripPings(trip);
   const [warning, setWarning] = useState<string | null>(null);
   const finishLeg = useAction<void, void>(async (client) => {
@@ -80,9 +78,9 @@ export function FinishLegButton({ trip, commandName }: FinishLegButtonProps) {
 
   return (
     <>
-      {finishLeg.errorMessage ? <Banner tone="danger" title={finishLeg.errorMessage} /> : null}
+      <ErrorBanner message={finishLeg.errorMessage} />
       <SendButton label={text.label} isLoading={finishLeg.isPending} onPress={requestFinish} />
-      <ConfirmSheet
+      <SendSheet
         isVisible={warning !== null}
         onClose={() => setWarning(null)}
         title={text.question}
@@ -90,7 +88,6 @@ export function FinishLegButton({ trip, commandName }: FinishLegButtonProps) {
         confirmLabel={text.confirmLabel}
         cancelLabel="Keep driving"
         isLoading={finishLeg.isPending}
-        isDisabled={isOffline}
         onConfirm={() => void sendFinish()}
       />
     </>

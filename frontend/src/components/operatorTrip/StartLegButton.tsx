@@ -2,14 +2,13 @@ import { durations, formatDateTime, type Trip } from '@farelane/domain';
 import { useState } from 'react';
 
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { playSuccessHaptic } from '../../services/haptics';
 import { getServerNow } from '../../store/clockStore';
 import { getDeviceId } from '../../store/deviceStore';
 import { SendButton } from '../data/SendButton';
-import { Banner } from '../ui/Banner';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
+import { ErrorBanner } from '../ui/ErrorBanner';
 
 const legNameByCommand = { startPickup: 'pickup', startReturn: 'return' } as const;
 
@@ -20,7 +19,6 @@ interface StartLegButtonProps {
 
 /** Sets off with this phone as the one that shares its location. */
 export function StartLegButton({ trip, commandName }: StartLegButtonProps) {
-  const isOffline = useIsOffline();
   const permission = usePermission('location');
   const startLeg = useCommand(commandName);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -41,14 +39,14 @@ export function StartLegButton({ trip, commandName }: StartLegButtonProps) {
 
   return (
     <>
-      {startLeg.errorMessage ? <Banner tone="danger" title={startLeg.errorMessage} /> : null}
+      <ErrorBanner message={startLeg.errorMessage} />
       <SendButton
         label={`Start ${legName}`}
         isLoading={startLeg.isPending}
         isDisabled={permission.status === 'blocked'}
         onPress={() => void requestStart()}
       />
-      <ConfirmSheet
+      <SendSheet
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Set off this early?"
@@ -56,7 +54,6 @@ export function StartLegButton({ trip, commandName }: StartLegButtonProps) {
         confirmLabel="Yes, start now"
         cancelLabel="Not yet"
         isLoading={startLeg.isPending}
-        isDisabled={isOffline}
         onConfirm={() => void sendStart()}
       />
     </>

@@ -1,14 +1,12 @@
 import type { Trip } from '@farelane/domain';
 
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePermission } from '../../hooks/usePermission';
 import { getDeviceId } from '../../store/deviceStore';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 import { LocationPrompt } from './LocationPrompt';
 
 export function TakeOverSheet({ trip, onClose }: { trip: Trip; onClose: () => void }) {
-  const isOffline = useIsOffline();
   const permission = usePermission('location');
   const takeOver = useCommand('takeOverTracking');
 
@@ -19,7 +17,7 @@ export function TakeOverSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       onClose={onClose}
       title="Is this phone in the car?"
@@ -27,13 +25,13 @@ export function TakeOverSheet({ trip, onClose }: { trip: Trip; onClose: () => vo
       confirmLabel="Yes, take over"
       cancelLabel="Keep the other phone"
       isLoading={takeOver.isPending}
-      isDisabled={isOffline || permission.status === 'blocked'}
+      isDisabled={permission.status === 'blocked'}
       error={takeOver.errorMessage}
       onConfirm={() => void sendTakeOver()}
     >
       {(permission.status === 'denied' || permission.status === 'blocked') && (
         <LocationPrompt detail="You can’t take over until Farelane may use your location." />
       )}
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

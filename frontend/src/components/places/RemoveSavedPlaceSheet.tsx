@@ -1,10 +1,9 @@
 import type { SavedPlace } from '@farelane/domain';
 
 import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUser } from '../../hooks/useUser';
 import { deleteSavedPlace } from '../../services/savedPlaceWrites';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 
 interface RemoveSavedPlaceSheetProps {
   savedPlace: SavedPlace;
@@ -13,7 +12,6 @@ interface RemoveSavedPlaceSheetProps {
 
 export function RemoveSavedPlaceSheet({ savedPlace, onClose }: RemoveSavedPlaceSheetProps) {
   const riderId = useUser().id;
-  const isOffline = useIsOffline();
   const removePlace = useAction((client, id: string) => deleteSavedPlace(client, riderId, id));
 
   async function sendRemoval(): Promise<void> {
@@ -21,7 +19,7 @@ export function RemoveSavedPlaceSheet({ savedPlace, onClose }: RemoveSavedPlaceS
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       isDestructive
       title="Remove this place?"
@@ -29,7 +27,6 @@ export function RemoveSavedPlaceSheet({ savedPlace, onClose }: RemoveSavedPlaceS
       confirmLabel="Yes, remove place"
       cancelLabel="Keep place"
       isLoading={removePlace.isPending}
-      isDisabled={isOffline}
       error={removePlace.errorMessage}
       onConfirm={() => void sendRemoval()}
       onClose={onClose}

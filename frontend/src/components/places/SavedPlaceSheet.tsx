@@ -13,7 +13,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { useUser } from '../../hooks/useUser';
 import { writeSavedPlace } from '../../services/savedPlaceWrites';
 import { SendButton } from '../data/SendButton';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { FormTextField } from '../ui/FormTextField';
 import { PressableField } from '../ui/PressableField';
 import { Sheet } from '../ui/Sheet';
@@ -73,7 +73,7 @@ export function SavedPlaceSheet({ target, onClose }: SavedPlaceSheetProps) {
       onClose={onClose}
       footer={
         <>
-          {savePlace.errorMessage && <Banner tone="danger" title={savePlace.errorMessage} />}
+          <ErrorBanner message={savePlace.errorMessage} />
           <SendButton
             label={`Save ${subject}`}
             isLoading={savePlace.isPending}

@@ -13,8 +13,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { AmountInput } from '../ui/AmountInput';
 import { Card } from '../ui/Card';
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Row';
+import { ChipGroup } from '../ui/ChipGroup';
 import type { QuoteValues } from './quoteValues';
 
 /** Price steps above the rider's offer. */
@@ -48,17 +47,13 @@ export function PriceCard({ form, offer }: { form: FormikProps<QuoteValues>; off
         caption={`Allowed ${formatAmount(min)} to ${formatAmount(max)}`}
         error={form.touched.price ? form.errors.price : null}
       />
-      <Row gap="sm" canWrap role="radiogroup" aria-label="Quick prices">
-        {quickPrices.map((quickPrice) => (
-          <Chip
-            key={quickPrice}
-            label={formatAmount(quickPrice)}
-            isSelected={quickPrice === price}
-            isFlexible
-            onPress={() => setPrice(quickPrice)}
-          />
-        ))}
-      </Row>
+      <ChipGroup
+        label="Quick prices"
+        options={quickPrices.map((value) => ({ value, label: formatAmount(value) }))}
+        value={price}
+        onChange={setPrice}
+        canWrap
+      />
     </Card>
   );
 }

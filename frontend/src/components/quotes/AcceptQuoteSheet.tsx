@@ -18,6 +18,7 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/Stack';
@@ -86,7 +87,7 @@ export function AcceptQuoteSheet({
       return (
         <QuoteChangedBanner previous={reviewedQuote} current={quote} onReviewed={markReviewed} />
       );
-    if (acceptQuote.errorMessage) return <Banner tone="danger" title={acceptQuote.errorMessage} />;
+    if (acceptQuote.errorMessage) return <ErrorBanner message={acceptQuote.errorMessage} />;
     return (
       <Text variant="detail" color="secondaryText" align="center">
         {isOffline

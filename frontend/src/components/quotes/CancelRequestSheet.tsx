@@ -1,6 +1,5 @@
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 
 interface CancelRequestSheetProps {
   requestId: string;
@@ -8,7 +7,6 @@ interface CancelRequestSheetProps {
 }
 
 export function CancelRequestSheet({ requestId, onClose }: CancelRequestSheetProps) {
-  const isOffline = useIsOffline();
   const cancelRequest = useCommand('cancelRequest');
 
   async function sendCancellation() {
@@ -16,7 +14,7 @@ export function CancelRequestSheet({ requestId, onClose }: CancelRequestSheetPro
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       isDestructive
       onClose={onClose}
@@ -26,7 +24,6 @@ export function CancelRequestSheet({ requestId, onClose }: CancelRequestSheetPro
       cancelLabel="Keep request"
       onConfirm={() => void sendCancellation()}
       isLoading={cancelRequest.isPending}
-      isDisabled={isOffline}
       error={cancelRequest.errorMessage}
     />
   );

@@ -1,7 +1,6 @@
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 
 interface DeleteRequestSheetProps {
   requestId: string;
@@ -17,7 +16,6 @@ export function DeleteRequestSheet({
   onClose,
   onDeleted = onClose,
 }: DeleteRequestSheetProps) {
-  const isOffline = useIsOffline();
   const deleteRequest = useCommand('deleteRequest');
 
   async function sendDeletion(): Promise<void> {
@@ -27,7 +25,7 @@ export function DeleteRequestSheet({
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       isDestructive
       title="Delete this request?"
@@ -35,7 +33,6 @@ export function DeleteRequestSheet({
       confirmLabel="Yes, delete request"
       cancelLabel="Keep request"
       isLoading={deleteRequest.isPending}
-      isDisabled={isOffline}
       error={deleteRequest.errorMessage}
       onConfirm={() => void sendDeletion()}
       onClose={onClose}

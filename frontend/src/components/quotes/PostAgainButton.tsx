@@ -11,7 +11,7 @@ import { useNewId } from '../../hooks/useNewId';
 import { useServerNow } from '../../hooks/useServerTime';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import { SendButton } from '../data/SendButton';
-import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { Text } from '../ui/Text';
 
 /** Posts a closed request again in one tap, under the time and price that it will have. */
@@ -27,9 +27,7 @@ export function PostAgainButton({ request }: { request: TripRequest }) {
 
   return (
     <>
-      {rebookRequest.errorMessage ? (
-        <Banner tone="danger" title={rebookRequest.errorMessage} />
-      ) : null}
+      <ErrorBanner message={rebookRequest.errorMessage} />
       <RebookingCaption request={request} />
       <SendButton
         label="Post again"

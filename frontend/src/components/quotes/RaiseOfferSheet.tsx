@@ -15,10 +15,9 @@ import { z } from 'zod';
 
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
+import { SendSheet } from '../data/SendSheet';
 import { AmountInput } from '../ui/AmountInput';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 
 const draftSchema = z.object({ priceText: z.string() });
 
@@ -36,7 +35,6 @@ export function RaiseOfferSheet({
   request: TripRequest;
   onClose: () => void;
 }) {
-  const isOffline = useIsOffline();
   const raiseOffer = useCommand('raiseOffer');
   const currentOffer = request.proposedPrice;
   const step = getPriceStep(currentOffer);
@@ -62,7 +60,7 @@ export function RaiseOfferSheet({
   const setPriceText = (text: string) => void form.setFieldValue('priceText', text);
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       onClose={onClose}
       title="Raise your offer"
@@ -70,7 +68,6 @@ export function RaiseOfferSheet({
       confirmLabel={amount === null ? 'Send offer' : `Offer ${formatAmount(amount)}`}
       onConfirm={form.handleSubmit}
       isLoading={raiseOffer.isPending}
-      isDisabled={isOffline}
       error={raiseOffer.errorMessage}
     >
       <AmountInput
@@ -83,6 +80,6 @@ export function RaiseOfferSheet({
         caption={`You’re offering ${formatAmount(currentOffer)} now`}
         error={form.submitCount > 0 ? form.errors.priceText : null}
       />
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

@@ -3,10 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { showToast } from '../../store/toastStore';
 import { SendButton } from '../data/SendButton';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { SendSheet } from '../data/SendSheet';
 import { RadioList } from '../ui/RadioList';
 
 const wordingByReason: Record<DeclineReason, { label: string; detail?: string }> = {
@@ -19,7 +18,6 @@ const REASON_OPTIONS = declineReasons.map((value) => ({ value, ...wordingByReaso
 
 function DeclineSheet({ requestId, onClose }: { requestId: string; onClose: () => void }) {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
   const declineRequest = useCommand('declineRequest');
   const [reason, setReason] = useState<DeclineReason | null>(null);
 
@@ -31,7 +29,7 @@ function DeclineSheet({ requestId, onClose }: { requestId: string; onClose: () =
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       onClose={onClose}
       title="Why not this one?"
@@ -40,11 +38,11 @@ function DeclineSheet({ requestId, onClose }: { requestId: string; onClose: () =
       onConfirm={() => void submitDecline()}
       isDestructive
       isLoading={declineRequest.isPending}
-      isDisabled={isOffline || !reason}
+      isDisabled={!reason}
       error={declineRequest.errorMessage}
     >
       <RadioList label="Reason" options={REASON_OPTIONS} value={reason} onChange={setReason} />
-    </ConfirmSheet>
+    </SendSheet>
   );
 }
 

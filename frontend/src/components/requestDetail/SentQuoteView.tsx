@@ -2,23 +2,21 @@ import type { Quote, TripRequest } from '@farelane/domain';
 import { useState } from 'react';
 
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLiveData } from '../../hooks/useLiveData';
 import { getQuoteDriverSource } from '../../services/sources/operatorQuoteSources';
 import { clearDraft } from '../../store/draftStore';
 import { SendButton } from '../data/SendButton';
+import { SendSheet } from '../data/SendSheet';
 import { OverlapWarning } from '../fleet/OverlapWarning';
 import { QuoteForm } from '../quoteForm/QuoteForm';
 import { getQuoteDraftKey } from '../quoteForm/useQuoteForm';
 import { Button } from '../ui/Button';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FieldMessage } from '../ui/FieldMessage';
 import { Row } from '../ui/Row';
 import { OwnQuoteCard } from './OwnQuoteCard';
 import { RequestLayout } from './RequestLayout';
 
 export function SentQuoteView({ request, quote }: { request: TripRequest; quote: Quote }) {
-  const isOffline = useIsOffline();
   const withdrawQuote = useCommand('withdrawQuote');
   // Read ahead, so that the form opens at once for an edit or after a withdrawal.
   useLiveData(getQuoteDriverSource(quote));
@@ -51,7 +49,7 @@ export function SentQuoteView({ request, quote }: { request: TripRequest; quote:
       <OverlapWarning plate={quote.plate} itinerary={request} />
       <OwnQuoteCard quote={quote} offer={request.proposedPrice} />
       <FieldMessage hint="We’ll tell you as soon as the rider accepts." align="center" />
-      <ConfirmSheet
+      <SendSheet
         isVisible={mode === 'withdrawing'}
         onClose={() => setMode('viewing')}
         title="Withdraw your quote?"
@@ -61,7 +59,6 @@ export function SentQuoteView({ request, quote }: { request: TripRequest; quote:
         onConfirm={() => void withdrawQuote.run({ requestId: request.id })}
         isDestructive
         isLoading={withdrawQuote.isPending}
-        isDisabled={isOffline}
         error={withdrawQuote.errorMessage}
       />
     </RequestLayout>

@@ -9,10 +9,9 @@ import {
 import { useState } from 'react';
 
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { getServerNow } from '../../store/clockStore';
+import { SendSheet } from '../data/SendSheet';
 import { Card } from '../ui/Card';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { DetailRow } from '../ui/DetailRow';
 import { Divider } from '../ui/Divider';
 
@@ -39,7 +38,6 @@ export function CancelTripSheet({
   onClose,
   onCancelled = onClose,
 }: CancelTripSheetProps) {
-  const isOffline = useIsOffline();
   const cancelTrip = useCommand('cancelTripAsRider');
   // Fixed while the sheet is open: the amount never changes under the rider's finger.
   const [openingTerms] = useState(() => getCancellationTerms(trip, cause, getServerNow()));
@@ -58,7 +56,7 @@ export function CancelTripSheet({
   }
 
   return (
-    <ConfirmSheet
+    <SendSheet
       isVisible
       isDestructive
       onClose={onClose}
@@ -72,7 +70,6 @@ export function CancelTripSheet({
       cancelLabel="Keep trip"
       onConfirm={() => void sendCancellation()}
       isLoading={cancelTrip.isPending}
-      isDisabled={isOffline}
       error={cancelTrip.errorMessage}
     >
       {paidAmount > 0 && (
@@ -88,6 +85,6 @@ export function CancelTripSheet({
           />
         </Card>
       )}
-    </ConfirmSheet>
+    </SendSheet>
   );
 }

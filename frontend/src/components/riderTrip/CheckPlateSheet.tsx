@@ -5,9 +5,9 @@ import { playSuccessHaptic } from '../../services/haptics';
 import { SendButton } from '../data/SendButton';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { formatCar } from '../quotes/quoteWording';
-import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { ErrorBanner } from '../ui/ErrorBanner';
 import { InfoRow } from '../ui/InfoRow';
 import { NumberPlate } from '../ui/NumberPlate';
 import { Row } from '../ui/Row';
@@ -39,9 +39,7 @@ export function CheckPlateSheet({ trip, onMismatch, onClose }: CheckPlateSheetPr
       isDismissible={!confirmVehicle.isPending}
       footer={
         <>
-          {confirmVehicle.errorMessage ? (
-            <Banner tone="danger" title={confirmVehicle.errorMessage} />
-          ) : null}
+          <ErrorBanner message={confirmVehicle.errorMessage} />
           <SendButton
             label="Yes, they match"
             icon="checkmark"

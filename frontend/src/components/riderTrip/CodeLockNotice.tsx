@@ -11,6 +11,7 @@ import { useServerNow } from '../../hooks/useServerTime';
 import { showToast } from '../../store/toastStore';
 import { SendButton } from '../data/SendButton';
 import { Banner } from '../ui/Banner';
+import { ErrorBanner } from '../ui/ErrorBanner';
 
 function describeLock(entry: PickupCodeEntry): string {
   switch (entry.state) {
@@ -40,9 +41,7 @@ export function CodeLockNotice({ trip }: { trip: Trip }) {
         title={entry.state === 'open' ? 'A wrong code was entered' : 'Code entry is locked'}
         detail={describeLock(entry)}
       />
-      {replacePickupCode.errorMessage ? (
-        <Banner tone="danger" title={replacePickupCode.errorMessage} />
-      ) : null}
+      <ErrorBanner message={replacePickupCode.errorMessage} />
       <SendButton
         label="Get a new code"
         icon="refresh"

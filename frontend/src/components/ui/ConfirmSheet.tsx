@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Banner } from './Banner';
 import { Button } from './Button';
+import { ErrorBanner } from './ErrorBanner';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
@@ -38,7 +38,7 @@ export function ConfirmSheet({
       isDismissible={!isLoading}
       footer={
         <>
-          {error ? <Banner tone="danger" title={error} /> : null}
+          <ErrorBanner message={error} />
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}

@@ -6,22 +6,20 @@ import { CompanyFields } from '../../components/account/CompanyFields';
 import { RefundPolicyField } from '../../components/account/RefundPolicyField';
 import { ServiceAreaFields } from '../../components/account/ServiceAreaFields';
 import { SendButton } from '../../components/data/SendButton';
+import { SendSheet } from '../../components/data/SendSheet';
 import { StackScreen } from '../../components/data/StackScreen';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { FieldMessage } from '../../components/ui/FieldMessage';
 import { FormError } from '../../components/ui/FormError';
 import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Stack } from '../../components/ui/Stack';
 import { useCommand } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useOperatorProfile } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
 import { showToast } from '../../store/toastStore';
 
 export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfile'>) {
   const profile = useOperatorProfile();
-  const isOffline = useIsOffline();
   const update = useCommand('updateOperatorProfile');
   const [isWarningVisible, setIsWarningVisible] = useState(false);
   const form = useDraftForm({
@@ -76,14 +74,13 @@ export function BusinessProfileScreen({ navigation }: ScreenProps<'BusinessProfi
           onChange={(percent) => void form.setFieldValue('lateRefundPercent', percent)}
         />
       </Stack>
-      <ConfirmSheet
+      <SendSheet
         isVisible={isWarningVisible}
         title="This needs approval again"
         message="We check every new company name or licence number. Your open quotes will be withdrawn, and you can’t send new ones until we approve the change."
         confirmLabel="Save and wait for approval"
         cancelLabel="Keep editing"
         isLoading={update.isPending}
-        isDisabled={isOffline}
         onConfirm={form.submitForm}
         onClose={() => setIsWarningVisible(false)}
       />

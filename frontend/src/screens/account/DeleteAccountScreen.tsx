@@ -3,12 +3,11 @@ import { useState } from 'react';
 
 import { DeletionConsequences } from '../../components/account/DeletionConsequences';
 import { SendButton } from '../../components/data/SendButton';
+import { SendSheet } from '../../components/data/SendSheet';
 import { StackScreen } from '../../components/data/StackScreen';
 import { Banner } from '../../components/ui/Banner';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { Text } from '../../components/ui/Text';
 import { useCommand } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useLiveData } from '../../hooks/useLiveData';
 import { useUser } from '../../hooks/useUser';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,7 +15,6 @@ import { getActiveTripsSource } from '../../services/sources/tripSources';
 
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>) {
   const { id: userId, role } = useUser();
-  const isOffline = useIsOffline();
   const activeTrip = useLiveData(getActiveTripsSource(role, userId)).data?.[0];
   const deletion = useCommand('deleteAccount');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -58,7 +56,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       )}
       <DeletionConsequences role={role} />
       {/* On success the root navigator sees the deleted user document and signs out. */}
-      <ConfirmSheet
+      <SendSheet
         isVisible={isConfirming}
         title="Delete your account?"
         message="You’ll be signed out on every phone, and nobody can bring this account back."
@@ -66,7 +64,6 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         cancelLabel="Keep my account"
         isDestructive
         isLoading={deletion.isPending}
-        isDisabled={isOffline}
         error={deletion.errorMessage}
         onConfirm={() => void deletion.run({})}
         onClose={closeConfirmation}

@@ -6,7 +6,7 @@ import { phoneHintByRole } from '../../components/account/phoneHints';
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
 import { Avatar } from '../../components/ui/Avatar';
-import { Banner } from '../../components/ui/Banner';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { Stack } from '../../components/ui/Stack';
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
@@ -46,7 +46,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         isOwnDetails
         phoneHint={`${phoneHintByRole[user.role]} Changing it doesn’t change how you sign in.`}
       />
-      {save.errorMessage ? <Banner tone="danger" title={save.errorMessage} /> : null}
+      <ErrorBanner message={save.errorMessage} />
     </StackScreen>
   );
 }

@@ -5,8 +5,8 @@ import { StackScreen } from '../../components/data/StackScreen';
 import { EmptyIllustration } from '../../components/illustrations/EmptyIllustration';
 import { NotificationCard } from '../../components/notifications/NotificationCard';
 import { NotificationPermissionPrompt } from '../../components/notifications/NotificationPermissionPrompt';
-import { Banner } from '../../components/ui/Banner';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { IconButton } from '../../components/ui/IconButton';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
@@ -49,7 +49,7 @@ export function NotificationsScreen() {
       }
     >
       <NotificationPermissionPrompt />
-      {markAllRead.errorMessage ? <Banner tone="danger" title={markAllRead.errorMessage} /> : null}
+      <ErrorBanner message={markAllRead.errorMessage} />
       <PagedCardList
         list={notifications}
         getKey={({ id }) => id}

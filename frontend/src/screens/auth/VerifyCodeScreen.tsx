@@ -3,9 +3,9 @@ import { formatPhone, limits } from '@farelane/domain';
 import { ResendButton } from '../../components/auth/ResendButton';
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { CodeInput } from '../../components/ui/CodeInput';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useCodeEntry } from '../../hooks/useCodeEntry';
@@ -83,7 +83,7 @@ function ChallengeView({ navigation, route: { params: challenge } }: ScreenProps
         isDisabled={entry.needsNewCode}
         autoFocus
       />
-      {codeRequest.errorMessage ? <Banner tone="danger" title={codeRequest.errorMessage} /> : null}
+      <ErrorBanner message={codeRequest.errorMessage} />
     </StackScreen>
   );
 }

@@ -7,6 +7,7 @@ import { ArrivalSummary } from '../../components/riderTrip/ArrivalSummary';
 import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { FieldMessage } from '../../components/ui/FieldMessage';
 import { FormTextField } from '../../components/ui/FormTextField';
 import { Stack } from '../../components/ui/Stack';
@@ -73,7 +74,7 @@ function RatingForm({ trip }: { trip: Trip }) {
       gap="xxl"
       footer={
         <>
-          {rateTrip.errorMessage ? <Banner tone="danger" title={rateTrip.errorMessage} /> : null}
+          <ErrorBanner message={rateTrip.errorMessage} />
           <SendButton
             label="Submit rating"
             isLoading={form.isSubmitting}

@@ -19,6 +19,7 @@ import { StackScreen } from '../../components/data/StackScreen';
 import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import { Banner } from '../../components/ui/Banner';
 import { Card } from '../../components/ui/Card';
+import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { FormTextField } from '../../components/ui/FormTextField';
 import type { IconName } from '../../components/ui/Icon';
 import { InfoRow } from '../../components/ui/InfoRow';
@@ -95,9 +96,7 @@ function ReportForm({
       gap="lg"
       footer={
         <>
-          {reportProblem.errorMessage ? (
-            <Banner tone="danger" title={reportProblem.errorMessage} />
-          ) : null}
+          <ErrorBanner message={reportProblem.errorMessage} />
           <SendButton
             label="Send report"
             isLoading={form.isSubmitting}

@@ -1,24 +1,27 @@
-import { Chip } from '../ui/Chip';
-import { Row } from '../ui/Row';
+import { Chip } from './Chip';
+import { Row } from './Row';
 
-interface FilterChipsProps<Value> {
+interface ChipGroupProps<Value> {
   label: string;
   options: readonly { value: Value; label: string }[];
-  value: Value;
+  value: Value | null;
   onChange: (value: Value) => void;
+  canWrap?: boolean;
 }
 
-export function FilterChips<Value extends string>({
+/** A row of chips, of which at most one is selected. */
+export function ChipGroup<Value extends string | number>({
   label,
   options,
   value,
   onChange,
-}: FilterChipsProps<Value>) {
+  canWrap,
+}: ChipGroupProps<Value>) {
   return (
-    <Row gap="sm" role="radiogroup" aria-label={label}>
+    <Row gap="sm" canWrap={canWrap} role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
-          key={option.value}
+          key={option.label}
           label={option.label}
           isSelected={option.value === value}
           isFlexible
