@@ -1,10 +1,10 @@
 import { type Coordinates, MINUTE_MS, type PlaceResult } from '@farelane/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '../adapters/AdaptersContext';
 import type { PermissionStatus } from '../adapters/types';
+import { subscribeToForeground } from '../services/appState';
 import { fromPlaceResult, type PlaceChoice } from '../store/placeChoice';
 import { useBackend } from './useBackend';
 import { fetchNearestPlace, useNearestPlace } from './useNearestPlace';
@@ -44,10 +44,7 @@ export function useCurrentLocation(): CurrentLocation {
   const nearestPlace = useNearestPlace(position);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active' && isGranted) void refetch({ cancelRefetch: false });
-    });
-    return () => subscription.remove();
+    if (isGranted) return subscribeToForeground(() => void refetch({ cancelRefetch: false }));
   }, [isGranted, refetch]);
 
   async function locate(): Promise<Coordinates | null> {

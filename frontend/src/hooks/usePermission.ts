@@ -1,9 +1,9 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '../adapters/AdaptersContext';
 import type { PermissionStatus } from '../adapters/types';
+import { subscribeToForeground } from '../services/appState';
 
 interface Permission {
   /** Undefined while it is being read. */
@@ -18,12 +18,7 @@ export function usePermission(kind: 'location' | 'notifications'): Permission {
   const queryKey = ['permission', kind];
   const { data: status, refetch } = useQuery({ queryKey, queryFn: () => adapter.getPermission() });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+  useEffect(() => subscribeToForeground(() => void refetch()), [refetch]);
 
   async function request(): Promise<PermissionStatus> {
     const newStatus = await adapter.requestPermission();

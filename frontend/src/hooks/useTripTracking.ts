@@ -1,8 +1,8 @@
 import { getTripTarget, isTripTracked, type Trip } from '@farelane/domain';
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 
 import { useAdapters } from '../adapters/AdaptersContext';
+import { subscribeToForeground } from '../services/appState';
 import { writePing } from '../services/pingWrites';
 import { getActiveTripsSource } from '../services/sources/tripSources';
 import { getDeviceId } from '../store/deviceStore';
@@ -42,9 +42,6 @@ export function useTripTracking(): void {
       tracker.start({ tripId, deviceId: getDeviceId(), target: { lat, lng } });
     startTracker();
     // The system grants the background task only to an app that is visible.
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') startTracker();
-    });
-    return () => subscription.remove();
+    return subscribeToForeground(startTracker);
   }, [tracker, tripId, lat, lng, permissionStatus]);
 }

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 
+import { subscribeToForeground } from '../services/appState';
 import { sendCommand } from '../services/callables';
 import { restartFirestoreStreams } from '../services/connection';
 import { toFailure } from '../services/failures';
@@ -63,9 +63,7 @@ export function startConnectionMonitor(client: FirebaseClient): () => void {
       void checkConnection();
     }
   });
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') void checkConnection();
-  });
+  const unsubscribeFromForeground = subscribeToForeground(() => void checkConnection());
   const unsubscribeFromRequests = useConnectionStore.subscribe((state, previousState) => {
     if (state.checkRequestCount !== previousState.checkRequestCount) void checkConnection();
   });
@@ -74,7 +72,7 @@ export function startConnectionMonitor(client: FirebaseClient): () => void {
   return () => {
     cancelProbe();
     unsubscribeFromNetwork();
-    appStateSubscription.remove();
+    unsubscribeFromForeground();
     unsubscribeFromRequests();
     useConnectionStore.setState(useConnectionStore.getInitialState());
   };

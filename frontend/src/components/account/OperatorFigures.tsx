@@ -1,11 +1,22 @@
-import type { OperatorSummary } from '@farelane/domain';
+import { formatCount, getCancellationPercent, type OperatorSummary } from '@farelane/domain';
 
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
 import { Text } from '../ui/Text';
-import { listOperatorFigures } from './operatorStatus';
+
+function listOperatorFigures(operator: OperatorSummary): { value: string; label: string }[] {
+  const { ratingAvg, ratingCount, completedTripCount } = operator;
+  const cancellationPercent = getCancellationPercent(operator);
+  return [
+    ratingCount === 0
+      ? { value: 'New', label: 'No ratings' }
+      : { value: ratingAvg.toFixed(1), label: formatCount(ratingCount, 'rating') },
+    { value: String(completedTripCount), label: 'Completed' },
+    { value: `${cancellationPercent ?? 0}%`, label: 'Cancelled' },
+  ];
+}
 
 /** Rating, completed trips and cancellation rate, side by side. */
 export function OperatorFigures({ operator }: { operator: OperatorSummary }) {

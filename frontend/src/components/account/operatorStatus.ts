@@ -1,9 +1,4 @@
-import {
-  formatCount,
-  getCancellationPercent,
-  type OperatorStatus,
-  type OperatorSummary,
-} from '@farelane/domain';
+import { type OperatorStatus } from '@farelane/domain';
 
 import type { StatusBadge } from '../trips/statusBadges';
 
@@ -12,15 +7,3 @@ export const badgeByOperatorStatus: Record<OperatorStatus, StatusBadge> = {
   approved: { label: 'Approved', tone: 'success', icon: 'shield-checkmark-outline' },
   suspended: { label: 'Suspended', tone: 'danger', icon: 'ban-outline' },
 };
-
-export function listOperatorFigures(operator: OperatorSummary): { value: string; label: string }[] {
-  const { ratingAvg, ratingCount, completedTripCount } = operator;
-  const cancellationPercent = getCancellationPercent(operator);
-  return [
-    ratingCount === 0
-      ? { value: 'New', label: 'No ratings' }
-      : { value: ratingAvg.toFixed(1), label: formatCount(ratingCount, 'rating') },
-    { value: String(completedTripCount), label: 'Completed' },
-    { value: `${cancellationPercent ?? 0}%`, label: 'Cancelled' },
-  ];
-}

@@ -1,17 +1,21 @@
-import { driverSchema, type FleetDriver, formatPhone, getFieldErrors } from '@farelane/domain';
+import {
+  driverSchema,
+  type FleetDriver,
+  formatPhone,
+  getFieldErrors,
+  type Person,
+} from '@farelane/domain';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { z } from 'zod';
 
 import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useNewId } from '../../hooks/useNewId';
 import { useUser } from '../../hooks/useUser';
 import { deleteFleetDriver, writeFleetDriver } from '../../services/fleetWrites';
+import { personDraftSchema } from '../account/personDraftSchema';
 import { FormTextField } from '../ui/FormTextField';
 import { FleetEntrySheet } from './FleetEntrySheet';
-
-const draftSchema = z.object({ name: z.string(), phone: z.string() });
 
 interface DriverSheetProps {
   /** Null adds a driver. */
@@ -23,7 +27,7 @@ export function DriverSheet({ driver, onClose }: DriverSheetProps) {
   const operatorId = useUser().id;
   const newId = useNewId();
   const phoneRef = useRef<TextInput>(null);
-  const saveDriver = useAction((client, values: z.infer<typeof draftSchema>) =>
+  const saveDriver = useAction((client, values: Person) =>
     writeFleetDriver(client, operatorId, {
       id: driver?.id ?? newId,
       ...driverSchema.parse(values),
@@ -33,7 +37,7 @@ export function DriverSheet({ driver, onClose }: DriverSheetProps) {
 
   const form = useDraftForm({
     draftKey: `fleetDriver:${driver?.id ?? 'new'}`,
-    draftSchema,
+    draftSchema: personDraftSchema,
     initialValues: { name: driver?.name ?? '', phone: formatPhone(driver?.phone ?? '') },
     validate: (values) => getFieldErrors(driverSchema, values),
     onSubmit: async (values) => {

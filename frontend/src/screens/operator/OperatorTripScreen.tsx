@@ -1,19 +1,14 @@
 import { isTripActive } from '@farelane/domain';
 
-import { DocumentScreen } from '../../components/data/DocumentScreen';
 import { ActiveTrip } from '../../components/operatorTrip/ActiveTrip';
 import { EndedTrip } from '../../components/operatorTrip/EndedTrip';
+import { TripDocumentScreen } from '../../components/trips/TripDocumentScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { getTripSource } from '../../services/sources/tripSources';
 
 export function OperatorTripScreen({ route }: ScreenProps<'OperatorTrip'>) {
   return (
-    <DocumentScreen
-      source={getTripSource(route.params.tripId)}
-      title="Trip"
-      missingTitle="We can’t find this trip"
-    >
+    <TripDocumentScreen tripId={route.params.tripId} title="Trip">
       {(trip) => (isTripActive(trip) ? <ActiveTrip trip={trip} /> : <EndedTrip trip={trip} />)}
-    </DocumentScreen>
+    </TripDocumentScreen>
   );
 }
