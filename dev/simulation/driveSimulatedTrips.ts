@@ -50,8 +50,12 @@ async function advanceTrip(
   const { pickup, dropoff } = trip.contact ?? trip;
   const hasWaited = (event: TripEventKind, seconds: number) =>
     getSecondsSinceEvent(trip, event) > seconds;
-  const drive = (from: Coordinates, to: Coordinates, startEvent: TripEventKind, seconds: number) =>
-    sendDrivePing(operator, trip, { from, to, startEvent, seconds });
+  const driveLeg = (
+    from: Coordinates,
+    to: Coordinates,
+    startEvent: TripEventKind,
+    seconds: number,
+  ) => sendDrivePing(operator, trip, { from, to, startEvent, seconds });
 
   switch (getTripStage(trip)) {
     case 'scheduled':
@@ -59,7 +63,7 @@ async function advanceTrip(
       return;
     case 'driverOnTheWay': {
       const depot = { lat: pickup.lat + DEPOT_OFFSET.lat, lng: pickup.lng + DEPOT_OFFSET.lng };
-      if (await drive(depot, pickup, 'pickupStarted', SECONDS.toPickup)) {
+      if (await driveLeg(depot, pickup, 'pickupStarted', SECONDS.toPickup)) {
         await operator.run('markArrived', { tripId, position: toCoordinates(pickup) });
       }
       return;
@@ -72,7 +76,7 @@ async function advanceTrip(
       return;
     }
     case 'outbound':
-      if (await drive(pickup, dropoff, 'tripStarted', SECONDS.perLeg)) {
+      if (await driveLeg(pickup, dropoff, 'tripStarted', SECONDS.perLeg)) {
         await operator.run(trip.tripType === 'round' ? 'reachDestination' : 'endTrip', { tripId });
       }
       return;
@@ -81,7 +85,7 @@ async function advanceTrip(
         await operator.run('startReturn', tracking);
       return;
     case 'return':
-      if (await drive(dropoff, pickup, 'returnStarted', SECONDS.perLeg))
+      if (await driveLeg(dropoff, pickup, 'returnStarted', SECONDS.perLeg))
         await operator.run('endTrip', { tripId });
   }
 }

@@ -66,7 +66,7 @@ test('getMaxTotal adds every cap to the price', () => {
 });
 
 describe('sortQuotes', () => {
-  const withRating = (ratingAvg: number, ratingCount: number) => ({
+  const buildRatedOperator = (ratingAvg: number, ratingCount: number) => ({
     operator: { ...buildQuote().operator, ratingAvg, ratingCount },
   });
 
@@ -76,9 +76,19 @@ describe('sortQuotes', () => {
     ['a sent quote before a cheaper lost one', 'price', {}, { price: 1, status: 'lost' }],
     ['the accepted quote', 'price', { status: 'accepted' }, { price: 1 }],
     ['the lower total', 'maxTotal', {}, { price: 2800_00, terms: buildTollTerms(500_00) }],
-    ['the higher rating', 'rating', withRating(4.8, 2), withRating(4.5, 90)],
-    ['the more often rated of equal ratings', 'rating', withRating(4, 9), withRating(4, 2)],
-    ['a rated operator before a new one', 'rating', withRating(1, 1), withRating(0, 0)],
+    ['the higher rating', 'rating', buildRatedOperator(4.8, 2), buildRatedOperator(4.5, 90)],
+    [
+      'the more often rated of equal ratings',
+      'rating',
+      buildRatedOperator(4, 9),
+      buildRatedOperator(4, 2),
+    ],
+    [
+      'a rated operator before a new one',
+      'rating',
+      buildRatedOperator(1, 1),
+      buildRatedOperator(0, 0),
+    ],
   ])('puts %s first when sorting by %s', (_title, sortKey, firstChanges, secondChanges) => {
     const [first, second] = [buildQuote(firstChanges), buildQuote(secondChanges)];
 

@@ -18,8 +18,8 @@ export interface CurrentLocation {
   place: PlaceChoice | null;
   isLocating: boolean;
   /** Asks for the permission, or opens the settings, where it is missing. Resolves to a new position. */
-  locate: () => Promise<Coordinates | null>;
-  /** `locate`, then the name. Resolves to null if either fails. */
+  refreshPosition: () => Promise<Coordinates | null>;
+  /** `refreshPosition`, then the name. Resolves to null if either fails. */
   findPlace: () => Promise<PlaceChoice | null>;
 }
 
@@ -47,7 +47,7 @@ export function useCurrentLocation(): CurrentLocation {
     if (isGranted) return subscribeToForeground(() => void refetch({ cancelRefetch: false }));
   }, [isGranted, refetch]);
 
-  async function locate(): Promise<Coordinates | null> {
+  async function refreshPosition(): Promise<Coordinates | null> {
     if (permission.status === 'blocked') {
       await system.openSettings();
       return null;
@@ -59,7 +59,7 @@ export function useCurrentLocation(): CurrentLocation {
   }
 
   async function findPlace(): Promise<PlaceChoice | null> {
-    const newPosition = await locate();
+    const newPosition = await refreshPosition();
     const locality =
       newPosition && (await fetchNearestPlace(client, newPosition).catch(() => null));
     return locality && toCurrentPlace(newPosition, locality);
@@ -71,7 +71,7 @@ export function useCurrentLocation(): CurrentLocation {
     position,
     place: position && nearestPlace.data ? toCurrentPlace(position, nearestPlace.data) : null,
     isLocating: isFetching || nearestPlace.isFetching,
-    locate,
+    refreshPosition,
     findPlace,
   };
 }

@@ -9,7 +9,7 @@ const snapshotSchema = z.object({
   data: z.union([z.looseObject({}), z.array(z.looseObject({}))]),
 });
 
-/** The last values of persisted sources, least recently received first. Firestore's own cache dies with the process. */
+/** The last values of persisted sources, least recently received first. Firestore's own cache is in memory only. */
 const useSnapshotCache = createPersistedStore<{ snapshots: { key: string; data: unknown }[] }>({
   name: 'snapshots',
   scope: 'account',

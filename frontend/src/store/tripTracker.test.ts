@@ -3,7 +3,7 @@ import { durations, limits, MINUTE_MS, SECOND_MS } from '@farelane/domain';
 import { useClockStore } from './clockStore';
 import { useConnectionStore } from './connectionStore';
 import { getBufferedPings, usePingBuffer } from './pingBuffer';
-import { createTripTracker, useTrackingStore } from './tripTracker';
+import { createTripTracker, useTrackerStatusStore } from './tripTracker';
 
 const START_AT = Date.UTC(2027, 0, 16, 4, 0, 7);
 const POSITION = { lat: 12.9, lng: 77.6 };
@@ -25,7 +25,7 @@ function createTestTracker() {
 const listSeconds = (count: number, step = 1) =>
   Array.from({ length: count }, (_, index) => index * step);
 const listPingSeconds = () => getBufferedPings().map(({ at }) => (at - START_AT) / SECOND_MS);
-const getStatus = () => useTrackingStore.getState().status;
+const getStatus = () => useTrackerStatusStore.getState().status;
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -91,7 +91,7 @@ test('a ping carries the server’s time', () => {
   expect(getBufferedPings()[0].at).toBe(START_AT - 20 * MINUTE_MS);
 });
 
-test('a new target keeps the ping rhythm', () => {
+test('a new target keeps the ping schedule', () => {
   const { tracker, emitFixes } = createTestTracker();
   tracker.start(TRIP);
   emitFixes([0]);

@@ -7,12 +7,15 @@ import { toServerTime } from './clockStore';
 import { requestConnectionCheck } from './connectionStore';
 import { bufferPing, getBufferedPings } from './pingBuffer';
 
-interface TrackingState {
+interface TrackerStatus {
   status: 'off' | 'searching' | 'sharing' | 'unavailable';
   latestFix: LocationFix | null;
 }
 
-export const useTrackingStore = create<TrackingState>(() => ({ status: 'off', latestFix: null }));
+export const useTrackerStatusStore = create<TrackerStatus>(() => ({
+  status: 'off',
+  latestFix: null,
+}));
 
 export interface TrackedTrip {
   tripId: string;
@@ -21,7 +24,7 @@ export interface TrackedTrip {
 }
 
 export interface TripTracker {
-  /** Calling it again for the same trip restarts the location source and keeps the ping rhythm. */
+  /** Calling it again for the same trip restarts the location source and keeps the ping schedule. */
   start: (trip: TrackedTrip) => void;
   /** Also ends a native task that an earlier process left running. */
   stop: () => void;
@@ -36,7 +39,7 @@ export function createTripTracker(location: LocationAdapter): TripTracker {
   let staleTimer: ReturnType<typeof setTimeout> | undefined;
 
   function markUnavailable(): void {
-    useTrackingStore.setState({ status: 'unavailable' });
+    useTrackerStatusStore.setState({ status: 'unavailable' });
   }
 
   function restartStaleTimer(): void {
@@ -46,10 +49,10 @@ export function createTripTracker(location: LocationAdapter): TripTracker {
 
   function recordFix(fix: LocationFix): void {
     if (!currentTrip) return;
-    useTrackingStore.setState({ status: 'sharing', latestFix: fix });
+    useTrackerStatusStore.setState({ status: 'sharing', latestFix: fix });
     restartStaleTimer();
 
-    // The fixes' own time sets the rhythm, since timers pause behind a navigation app.
+    // The fixes' timestamps set the schedule, since timers pause behind a navigation app.
     firstFixAt ??= fix.timestamp;
     const intervalIndex = Math.floor((fix.timestamp - firstFixAt) / durations.pingInterval);
     if (intervalIndex === lastIntervalIndex) return;
@@ -83,7 +86,7 @@ export function createTripTracker(location: LocationAdapter): TripTracker {
     if (trip.tripId !== currentTrip?.tripId) {
       firstFixAt = null;
       lastIntervalIndex = null;
-      useTrackingStore.setState({ status: 'searching', latestFix: null });
+      useTrackerStatusStore.setState({ status: 'searching', latestFix: null });
       restartStaleTimer();
     }
     clearTimeout(retryTimer);
@@ -96,7 +99,7 @@ export function createTripTracker(location: LocationAdapter): TripTracker {
     currentTrip = null;
     clearTimeout(retryTimer);
     clearTimeout(staleTimer);
-    useTrackingStore.setState({ status: 'off', latestFix: null });
+    useTrackerStatusStore.setState({ status: 'off', latestFix: null });
     // After a failed stop, the native task ends itself at its next fix.
     location.stopTracking().catch(() => {});
   }

@@ -98,16 +98,18 @@ describe('resend delay', () => {
   });
 });
 
-const sameIdentifier = (index: number) => [EMAIL, `203.0.113.${index}`] as const;
-const sameOrigin = (index: number) => [`user${index}@example.test`, '203.0.113.7'] as const;
-const anyPhone = (index: number) => [`910000000${index}`, `203.0.113.${index}`] as const;
+const createCallWithSameIdentifier = (index: number) => [EMAIL, `203.0.113.${index}`] as const;
+const createCallWithSameOrigin = (index: number) =>
+  [`user${index}@example.test`, '203.0.113.7'] as const;
+const createCallWithNewPhone = (index: number) =>
+  [`910000000${index}`, `203.0.113.${index}`] as const;
 
 describe.each([
-  ['CODES_PER_IDENTIFIER_HOURLY', HOUR_MS, sameIdentifier],
-  ['CODES_PER_IDENTIFIER_DAILY', DAY_MS, sameIdentifier],
-  ['CODES_PER_ORIGIN_HOURLY', HOUR_MS, sameOrigin],
-  ['CODES_PER_ORIGIN_DAILY', DAY_MS, sameOrigin],
-  ['SMS_DAILY_BUDGET', DAY_MS, anyPhone],
+  ['CODES_PER_IDENTIFIER_HOURLY', HOUR_MS, createCallWithSameIdentifier],
+  ['CODES_PER_IDENTIFIER_DAILY', DAY_MS, createCallWithSameIdentifier],
+  ['CODES_PER_ORIGIN_HOURLY', HOUR_MS, createCallWithSameOrigin],
+  ['CODES_PER_ORIGIN_DAILY', DAY_MS, createCallWithSameOrigin],
+  ['SMS_DAILY_BUDGET', DAY_MS, createCallWithNewPhone],
 ])('%s', (settingName, windowMs, getArguments) => {
   beforeEach(async () => {
     client = createSignInClient(backend, { [settingName]: '2' });

@@ -150,24 +150,26 @@ describe('an edit', () => {
 });
 
 describe('validation', () => {
-  const withTolls = (tolls: number) => ({
+  const buildQuoteWithTolls = (tolls: number) => ({
     price: 8000_00,
     terms: { extraCaps: { tolls }, roundTrip: null },
   });
 
-  it.each([{ price: 1400_00 }, { price: 8400_00 }, withTolls(400_00), { carType: 'suv' as const }])(
-    'accepts %j',
-    async (overrides) => {
-      await sendQuote(overrides);
+  it.each([
+    { price: 1400_00 },
+    { price: 8400_00 },
+    buildQuoteWithTolls(400_00),
+    { carType: 'suv' as const },
+  ])('accepts %j', async (overrides) => {
+    await sendQuote(overrides);
 
-      expect(await readOwnQuote()).toMatchObject(overrides);
-    },
-  );
+    expect(await readOwnQuote()).toMatchObject(overrides);
+  });
 
   it.each([
     ['price', { price: 1399_99 }],
     ['price', { price: 8400_01 }],
-    ['terms.extraCaps', withTolls(400_01)],
+    ['terms.extraCaps', buildQuoteWithTolls(400_01)],
     ['carType', { carType: 'hatchback' as const }],
   ])('names %s for %j', async (field, overrides) => {
     await expectRefusal(sendQuote(overrides), 'invalidInput', {

@@ -55,12 +55,12 @@ describe('withdrawQuote', () => {
 });
 
 describe('declineRequest', () => {
-  const decline = (sender = operator) =>
+  const declineRequest = (sender = operator) =>
     sender.run('declineRequest', { requestId, reason: 'noCar' });
 
   it('records one decline when repeated', async () => {
-    await decline();
-    await decline();
+    await declineRequest();
+    await declineRequest();
 
     expect(await listDeclines(backend, requestId)).toMatchObject([
       { requestId, operatorId: operator.id, reason: 'noCar' },
@@ -68,14 +68,14 @@ describe('declineRequest', () => {
   });
 
   it("withdraws the operator's quote", async () => {
-    await decline();
+    await declineRequest();
 
     expect(await readQuoteStatus()).toBe('withdrawn');
   });
 
   it('refuses a pending operator', async () => {
     await expectRefusal(
-      decline(await backend.createOperator({ status: 'pending' })),
+      declineRequest(await backend.createOperator({ status: 'pending' })),
       'operatorNotApproved',
     );
   });
@@ -83,7 +83,7 @@ describe('declineRequest', () => {
   it('refuses a cancelled request', async () => {
     await rider.run('cancelRequest', { requestId });
 
-    await expectRefusal(decline(), 'requestNotOpen');
+    await expectRefusal(declineRequest(), 'requestNotOpen');
   });
 });
 

@@ -18,7 +18,7 @@ let rider: TestUser;
 let operator: TestUser;
 let previousRequestId: string;
 
-const rebook = (requestId = 'repost') =>
+const rebookRequest = (requestId = 'repost') =>
   rider.run('rebookRequest', { requestId, previousRequestId });
 
 const cancelPrevious = () => rider.run('cancelRequest', { requestId: previousRequestId });
@@ -45,7 +45,7 @@ beforeEach(async () => {
 describe('the repost', () => {
   it('equals the previous request but for its identity and status', async () => {
     await cancelPrevious();
-    await rebook();
+    await rebookRequest();
 
     expect(await readRequest(backend, 'repost')).toEqual({
       ...(await readRequest(backend, previousRequestId)),
@@ -57,7 +57,7 @@ describe('the repost', () => {
 
   it('keeps the exact places and the passenger', async () => {
     await cancelPrevious();
-    await rebook();
+    await rebookRequest();
 
     const details = await backend.collections.getRequestDetails('repost').get();
     expect(details.data()).toMatchObject({ pickup: KORAMANGALA, passenger: PASSENGER });
@@ -65,7 +65,7 @@ describe('the repost', () => {
 
   it('moves a pickup that has passed to the earliest time that leaves room for quotes', async () => {
     backend.clock.advance(5 * HOUR_MS);
-    await rebook();
+    await rebookRequest();
 
     expect(await readRequest(backend, 'repost')).toMatchObject({
       pickupAt: SAMPLE_NOW + 5 * HOUR_MS + 40 * MINUTE_MS,
@@ -77,55 +77,55 @@ describe('the previous request', () => {
   it('is refused 1 ms before its expiry', async () => {
     backend.clock.advance(durations.requestLifetime - 1);
 
-    await expectRefusal(rebook(), 'requestStillActive');
+    await expectRefusal(rebookRequest(), 'requestStillActive');
   });
 
   it('is accepted at its expiry', async () => {
     backend.clock.advance(durations.requestLifetime);
 
-    expect(await rebook()).toEqual({ requestId: 'repost' });
+    expect(await rebookRequest()).toEqual({ requestId: 'repost' });
   });
 
   it.each(['confirmed', 'completed'] as const)('is refused with a %s trip', async (status) => {
     await storeBooking(previousRequestId, { status });
 
-    await expectRefusal(rebook(), 'requestStillActive');
+    await expectRefusal(rebookRequest(), 'requestStillActive');
   });
 
   it('is refused for another rider', async () => {
     await cancelPrevious();
     rider = await backend.createRider();
 
-    await expectRefusal(rebook(), 'forbidden');
+    await expectRefusal(rebookRequest(), 'forbidden');
   });
 });
 
 describe('a second rebooking', () => {
   beforeEach(async () => {
     await cancelPrevious();
-    await rebook();
+    await rebookRequest();
   });
 
   it('with the same id notifies nobody again', async () => {
-    await rebook();
+    await rebookRequest();
 
     expect(listRepostRecipientIds()).toEqual([operator.id]);
   });
 
   it('returns the repost while it is open', async () => {
-    expect(await rebook('second')).toEqual({ requestId: 'repost' });
+    expect(await rebookRequest('second')).toEqual({ requestId: 'repost' });
   });
 
   it('returns the repost while its trip is unfinished', async () => {
     await storeBooking('repost');
 
-    expect(await rebook('second')).toEqual({ requestId: 'repost' });
+    expect(await rebookRequest('second')).toEqual({ requestId: 'repost' });
   });
 
   it('posts again once the repost has expired', async () => {
     backend.clock.advance(durations.requestLifetime);
 
-    expect(await rebook('second')).toEqual({ requestId: 'second' });
+    expect(await rebookRequest('second')).toEqual({ requestId: 'second' });
   });
 });
 
@@ -133,7 +133,7 @@ describe('two concurrent rebookings', () => {
   it('return one repost', async () => {
     await cancelPrevious();
 
-    const [first, second] = await Promise.all([rebook('first'), rebook('second')]);
+    const [first, second] = await Promise.all([rebookRequest('first'), rebookRequest('second')]);
 
     expect(first).toEqual(second);
   });
@@ -142,7 +142,7 @@ describe('two concurrent rebookings', () => {
 describe('earlier bidders', () => {
   it('are notified of the repost', async () => {
     await cancelPrevious();
-    await rebook();
+    await rebookRequest();
 
     expect(await backend.listNotifications(operator.id)).toMatchObject([
       { kind: 'requestUpdate', refId: 'repost' },
@@ -155,7 +155,7 @@ describe('earlier bidders', () => {
       const rival = await backend.createOperator();
       await rival.run('sendQuote', buildQuoteInput(previousRequestId));
       await storeCancelledBooking(rule);
-      await rebook();
+      await rebookRequest();
 
       expect(listRepostRecipientIds()).toEqual([rival.id]);
     },
@@ -163,7 +163,7 @@ describe('earlier bidders', () => {
 
   it('include the operator of a trip that the rider cancelled', async () => {
     await storeCancelledBooking('early');
-    await rebook();
+    await rebookRequest();
 
     expect(await backend.listNotifications(operator.id)).toHaveLength(1);
   });
@@ -171,7 +171,7 @@ describe('earlier bidders', () => {
   it('exclude an operator who is no longer approved', async () => {
     await cancelPrevious();
     await backend.collections.operatorProfiles.doc(operator.id).update({ status: 'suspended' });
-    await rebook();
+    await rebookRequest();
 
     expect(listRepostRecipientIds()).toEqual([]);
   });

@@ -16,7 +16,7 @@ import { sendCommand } from '../../services/callables';
 import { playSuccessHaptic } from '../../services/haptics';
 import { getServerNow } from '../../store/clockStore';
 import { waitForPingUpload } from '../../store/pingUploader';
-import { useTrackingStore } from '../../store/tripTracker';
+import { useTrackerStatusStore } from '../../store/tripTracker';
 import { SendButton } from '../data/SendButton';
 import { SendSheet } from '../data/SendSheet';
 import { ErrorBanner } from '../ui/ErrorBanner';
@@ -53,7 +53,7 @@ export function FinishLegButton({ trip, commandName }: FinishLegButtonProps) {
 
   function getDistanceWarning(): string | null {
     const target = getTripTarget(trip);
-    const { status, latestFix } = useTrackingStore.getState();
+    const { status, latestFix } = useTrackerStatusStore.getState();
     const ownFix = isTrackedByThisPhone(trip) && status === 'sharing' ? latestFix : null;
     const now = getServerNow();
     const isPingRecent = latestPing && !isPositionStale(latestPing.at, now);

@@ -3,14 +3,14 @@ import { formatCount, getTripStage, isTripTracked, type Trip } from '@farelane/d
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { isTrackedByThisPhone } from '../../hooks/useTripTracking';
 import { usePingBuffer } from '../../store/pingBuffer';
-import { useTrackingStore } from '../../store/tripTracker';
+import { useTrackerStatusStore } from '../../store/tripTracker';
 import type { StatusBadge } from '../trips/statusBadges';
 import { Badge } from '../ui/Badge';
 
 /** Whether the rider can see the car right now. */
 export function SharingBadge({ trip }: { trip: Trip }) {
   const isOffline = useIsOffline();
-  const status = useTrackingStore((state) => state.status);
+  const status = useTrackerStatusStore((state) => state.status);
   // One ping in flight is no backlog.
   const waitingCount = usePingBuffer(({ pings }) =>
     isOffline || pings.length > 1 ? pings.length : 0,

@@ -2,7 +2,7 @@ import { isTripTracked, type Trip } from '@farelane/domain';
 
 import { usePermission } from '../../hooks/usePermission';
 import { isTrackedByThisPhone } from '../../hooks/useTripTracking';
-import { useTrackingStore } from '../../store/tripTracker';
+import { useTrackerStatusStore } from '../../store/tripTracker';
 import { Banner } from '../ui/Banner';
 import { LocationPrompt } from './LocationPrompt';
 
@@ -11,7 +11,7 @@ const NOT_VISIBLE = 'The rider can’t see the car.';
 /** Says what keeps this phone from sharing its location, and how to change that. */
 export function TrackingNotice({ trip, onTakeOver }: { trip: Trip; onTakeOver: () => void }) {
   const permission = usePermission('location');
-  const isUnavailable = useTrackingStore((state) => state.status === 'unavailable');
+  const isUnavailable = useTrackerStatusStore((state) => state.status === 'unavailable');
   const isDenied = permission.status === 'denied' || permission.status === 'blocked';
 
   if (!isTripTracked(trip)) {

@@ -50,7 +50,7 @@ export function PinPicker({
   const { MapView } = useAdapters();
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
-  const { position, locate } = useCurrentLocation();
+  const { position, refreshPosition } = useCurrentLocation();
   const [camera, setCamera] = useState(() => ({
     centre: toCoordinates(initialPlace ?? fallbackCentre ?? position ?? region.defaultMapCentre),
     recentreCount: 0,
@@ -65,7 +65,7 @@ export function PinPicker({
   const addressError = getAddressError(address);
 
   async function moveToCurrentPosition(): Promise<void> {
-    const currentPosition = await locate();
+    const currentPosition = await refreshPosition();
     if (!currentPosition) return;
     setCamera({ centre: currentPosition, recentreCount: camera.recentreCount + 1 });
     setCentre(currentPosition);

@@ -25,14 +25,14 @@ export function RiderHomeScreen() {
   const [recentreCount, setRecentreCount] = useState(0);
   const { position, permission } = location;
 
-  const requestLocation = useEffectEvent(() => void location.locate());
+  const requestLocation = useEffectEvent(() => void location.refreshPosition());
   useEffect(() => {
     if (permission === 'undetermined') requestLocation();
   }, [permission]);
 
   function recentreMap(): void {
     setRecentreCount(recentreCount + 1);
-    void location.locate();
+    void location.refreshPosition();
   }
 
   return (

@@ -13,7 +13,7 @@ export interface SourceObserver<Data> {
   onData: (data: Data) => void;
   /** Whether the listener is in sync with the server. A lost network raises no error, only this. */
   onSyncChange: (isSynced: boolean) => void;
-  /** The listener is dead after an error. */
+  /** The listener delivers nothing more after an error. */
   onError: (error: unknown) => void;
 }
 
