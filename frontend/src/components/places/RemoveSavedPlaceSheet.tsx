@@ -1,6 +1,7 @@
 import type { SavedPlace } from '@farelane/domain';
 
 import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { useUser } from '../../hooks/useUser';
 import { deleteSavedPlace } from '../../services/savedPlaceWrites';
 import { SendSheet } from '../data/SendSheet';
@@ -12,6 +13,7 @@ interface RemoveSavedPlaceSheetProps {
 
 export function RemoveSavedPlaceSheet({ savedPlace, onClose }: RemoveSavedPlaceSheetProps) {
   const riderId = useUser().id;
+  const isOffline = useIsOffline();
   const removePlace = useAction((client, id: string) => deleteSavedPlace(client, riderId, id));
 
   async function sendRemoval(): Promise<void> {
@@ -26,7 +28,8 @@ export function RemoveSavedPlaceSheet({ savedPlace, onClose }: RemoveSavedPlaceS
       message={`${savedPlace.name} (${savedPlace.place.label}) will no longer be offered when you plan a trip.`}
       confirmLabel="Yes, remove place"
       cancelLabel="Keep place"
-      isLoading={removePlace.isPending}
+      // A direct write stays pending while offline, and a loading sheet cannot be closed.
+      isLoading={removePlace.isPending && !isOffline}
       error={removePlace.errorMessage}
       onConfirm={() => void sendRemoval()}
       onClose={onClose}
