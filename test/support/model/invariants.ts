@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { getDayKey, isTripActive, type Trip } from '@farelane/domain';
+import { getDayKey, isTripActive, sumNumbers, type Trip } from '@farelane/domain';
 
 import { getRefundedAmount } from '../../fakes/ledgerStore';
 import type { DatabaseState } from './readDatabaseState';
@@ -16,7 +16,6 @@ const FULL_REFUND_RULES = [
   'operatorSuspended',
 ];
 
-const sumNumbers = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 const sumAmounts = (entries: { amount: number }[] = []): number =>
   sumNumbers(entries.map(({ amount }) => amount));
 

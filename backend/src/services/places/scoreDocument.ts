@@ -1,3 +1,5 @@
+import { sumNumbers } from '@farelane/domain';
+
 import type { TermMatch, TermMatches } from './matchTerms';
 import type { SearchDocument } from './searchIndex';
 import { getTermWeight, isGenericTerm } from './termWeights';
@@ -15,8 +17,6 @@ const ALIAS_NAME_COVERAGE = 0.9;
 const ALIAS_QUALITY_EXPONENT = 1.4;
 /** Caps the divisor of query coverage, so that a long address does not dilute its locality. */
 const MAX_QUERY_WEIGHT = 2;
-
-const sumValues = (values: number[]): number => values.reduce((sum, value) => sum + value, 0);
 
 /** Assigns each query term to at most one term of `name`, and the rest to the context. */
 function scoreName(
@@ -39,7 +39,7 @@ function scoreName(
   context.forEach((term) => assignTerm(term, CONTEXT_QUALITY));
 
   const nameCoverage =
-    sumValues(matchedTerms.map(getTermWeight)) / sumValues(name.map(getTermWeight));
+    sumNumbers(matchedTerms.map(getTermWeight)) / sumNumbers(name.map(getTermWeight));
   const explainedTerms = queryTerms.filter((_, index) => qualities[index] !== 0);
   const unexplainedTerms = queryTerms.filter((_, index) => qualities[index] === 0);
   // A query with words to spare, such as a full address, must hold the whole of a distinctive name.
@@ -53,8 +53,8 @@ function scoreName(
 
   const weights = queryTerms.map(getTermWeight);
   const explainedWeights = weights.map((weight, index) => weight * (qualities[index] ?? 0));
-  const queryWeight = Math.min(sumValues(weights), MAX_QUERY_WEIGHT);
-  return { queryCoverage: sumValues(explainedWeights) / queryWeight, nameCoverage };
+  const queryWeight = Math.min(sumNumbers(weights), MAX_QUERY_WEIGHT);
+  return { queryCoverage: sumNumbers(explainedWeights) / queryWeight, nameCoverage };
 }
 
 /** Scores each name and code of a place that the query matches. */
