@@ -13,7 +13,7 @@ const BACKEND_DIRECTORY = path.resolve(__dirname, '..');
  */
 const EXTERNAL_PACKAGES = ['firebase-admin', 'firebase-functions', 'nodemailer'] as const;
 
-export interface FunctionsBuildOptions {
+interface FunctionsBuildOptions {
   entryPoint: string;
   outputDirectory: string;
 }

@@ -1,13 +1,13 @@
 import type { PushGateway } from '../../backend/src/gateways/pushGateway';
 
-export interface SentPushMessage {
+interface SentPushMessage {
   userId: string;
   title: string;
   body: string;
   refId: string;
 }
 
-export interface FakePushGateway extends PushGateway {
+interface FakePushGateway extends PushGateway {
   /** Oldest first. */
   readonly sentMessages: SentPushMessage[];
   /** While true, every call rejects and nothing is recorded. */

@@ -16,7 +16,7 @@ import { startShareProxy } from './shareProxy';
 
 const DEVELOPMENT_ENTRY_POINT = path.join(ROOT_DIRECTORY, 'dev/backend/index.ts');
 
-export interface BackendOptions extends Omit<EmulatorOptions, 'emulatorNames'> {
+interface BackendOptions extends Omit<EmulatorOptions, 'emulatorNames'> {
   /** A Functions entry to use in place of the development one. */
   entryPoint?: string;
   rebuildOnChange: boolean;

@@ -5,7 +5,7 @@ import { SetupError, type Lifecycle } from './lifecycle';
 
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
-export interface ManagedProcess {
+interface ManagedProcess {
   child: ChildProcess;
   exitCode: Promise<number>;
 }

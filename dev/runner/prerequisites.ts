@@ -12,7 +12,7 @@ function isExecutable(filePath: string): boolean {
   }
 }
 
-export function findExecutable(name: string): string | undefined {
+function findExecutable(name: string): string | undefined {
   return (process.env.PATH ?? '')
     .split(path.delimiter)
     .map((directory) => path.join(directory, name))

@@ -2,7 +2,7 @@ import type { Car, CommandInput, Coordinates } from '@farelane/domain';
 
 import { TEST_LOGINS } from '../testLogins';
 
-export interface SeedAccount {
+interface SeedAccount {
   id: string;
   /** Absent for simulated accounts, which nobody signs in to. */
   email?: string;

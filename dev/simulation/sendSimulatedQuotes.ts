@@ -17,7 +17,7 @@ import { readDocuments } from '../../backend/src/repositories/typedReferences';
 import { type SeedOperator, SIMULATED_RIDER } from '../seed/accounts';
 import { getSecondsSince, type SimulatedUser } from './simulatedUser';
 
-export interface SimulatedOperator {
+interface SimulatedOperator {
   user: SimulatedUser;
   account: SeedOperator;
   /** Its position among the simulated operators, which varies its delay and price. */

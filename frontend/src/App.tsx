@@ -22,7 +22,7 @@ import { clearSnapshotCache } from './store/snapshotCache';
 // The splash stays until the first real screen is known, so that no other one flashes.
 void preventAutoHideAsync();
 
-export interface AppProps {
+interface AppProps {
   adapters: Adapters;
   firebase: FirebaseClient;
   shareBaseUrl: string;

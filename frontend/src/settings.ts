@@ -1,4 +1,4 @@
-export interface Settings {
+interface Settings {
   firebaseOptions: { apiKey: string; appId: string; projectId: string };
   /** The origin that serves `/share/{shareToken}`, without a trailing slash. */
   shareBaseUrl: string;

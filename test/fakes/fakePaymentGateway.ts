@@ -5,9 +5,9 @@ import { getTestCardOutcome } from './testCards';
 const REF_PREFIX = 'charge_';
 
 /** A lost request has no effect. A lost reply follows an effect that the caller cannot see. */
-export type PaymentFault = 'requestLost' | 'replyLost';
+type PaymentFault = 'requestLost' | 'replyLost';
 
-export interface FakePaymentGateway extends PaymentGateway {
+interface FakePaymentGateway extends PaymentGateway {
   /** Makes the next call of `method` reject. Several faults apply to consecutive calls. */
   injectFault(method: keyof PaymentGateway, fault: PaymentFault): void;
 }

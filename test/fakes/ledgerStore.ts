@@ -17,7 +17,7 @@ export interface LedgerStore {
   ): Promise<LedgerEntry>;
 }
 
-export interface MemoryLedgerStore extends LedgerStore {
+interface MemoryLedgerStore extends LedgerStore {
   /** The charges that took money, oldest first. */
   listCharges(tripId: string): LedgerEntry[];
 }

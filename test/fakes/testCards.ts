@@ -1,6 +1,6 @@
 export type TestCardOutcome = 'approve' | 'decline' | 'timeout' | 'chargeThenTimeout';
 
-export interface TestCard {
+interface TestCard {
   number: string;
   token: string;
   outcome: TestCardOutcome;

@@ -22,7 +22,7 @@ export interface SourcePlace extends Coordinates {
   minImportance: number;
 }
 
-export const toNameKey = (name: string): string => tokenizeText(name).join('');
+const toNameKey = (name: string): string => tokenizeText(name).join('');
 
 export const getNames = (place: SourcePlace): string[] => [
   place.label,

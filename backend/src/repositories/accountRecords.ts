@@ -4,7 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection } from './typedReferences';
 
 /** `pushTokens/{userId}`, which only the server reads. */
-export interface PushToken {
+interface PushToken {
   token: string;
   updatedAt: EpochMs;
 }

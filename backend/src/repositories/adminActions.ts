@@ -4,7 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { getCollection } from './typedReferences';
 
 /** `adminActions/{id}`: the audit log, which only admins read. It holds no free text. */
-export interface AdminAction {
+interface AdminAction {
   adminId: string;
   commandName: 'setOperatorStatus' | 'closeTrip' | 'resolveReport';
   /** The id of the operator, trip or report. */

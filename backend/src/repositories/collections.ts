@@ -22,7 +22,7 @@ import { getPayments } from './payments';
 import { getCollection, getCollectionGroup, getDocument } from './typedReferences';
 
 /** `shareLinks/{shareToken}`, which only the server reads. */
-export interface ShareLink {
+interface ShareLink {
   tripId: string;
   riderId: string;
 }

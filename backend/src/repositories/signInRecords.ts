@@ -6,12 +6,12 @@ import { getCollection } from './typedReferences';
 // Only the server reads these. Identifiers and origins appear as HMACs, and `deleteAt` is for TTL.
 
 /** `signInIdentities/{identifierHash}` */
-export interface SignInIdentity {
+interface SignInIdentity {
   userId: string;
 }
 
 /** `signInChallenges/{identifierHash}`: one for each identifier, so a new code ends the earlier one. */
-export interface SignInChallenge {
+interface SignInChallenge {
   challengeId: string;
   codeHash: string;
   wrongCodeCount: number;
@@ -20,7 +20,7 @@ export interface SignInChallenge {
 }
 
 /** `signInCounters/{key}`: the codes sent in a window that opens with the first of them. */
-export interface SignInCounter {
+interface SignInCounter {
   count: number;
   windowEndsAt: EpochMs;
   deleteAt: Date;

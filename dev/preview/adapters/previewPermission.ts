@@ -2,7 +2,7 @@ import type { PermissionAdapter, PermissionStatus } from '../../../frontend/src/
 
 const STATUSES: PermissionStatus[] = ['granted', 'undetermined', 'denied', 'blocked'];
 
-export interface PreviewPermission extends PermissionAdapter {
+interface PreviewPermission extends PermissionAdapter {
   grantPermission: () => void;
 }
 

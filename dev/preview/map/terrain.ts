@@ -65,7 +65,7 @@ function createGrid({ origin, size, worldSize, zoom }: Projection, level: number
   };
 }
 
-export interface RoadLayer {
+interface RoadLayer {
   /** Levels below the zoom level: each one halves the distance between roads. */
   depth: number;
   /** The probability that a cell's edge is a road, and that its diagonal is. */

@@ -3,7 +3,7 @@ import { createContext, use } from 'react';
 import type { FirebaseClient } from '../services/firebase';
 import type { ListenerRegistry } from '../store/listenerRegistry';
 
-export interface Backend {
+interface Backend {
   client: FirebaseClient;
   listeners: ListenerRegistry;
   /** A share link is `${shareBaseUrl}/share/${shareToken}`. */

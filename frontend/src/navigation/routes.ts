@@ -15,7 +15,7 @@ export type SetupRoutes = {
 };
 
 /** Part of both the rider's and the operator's stack. */
-export type AccountRoutes = {
+type AccountRoutes = {
   Notifications: undefined;
   Profile: undefined;
   EditProfile: undefined;

@@ -17,13 +17,13 @@ export const useTrackerStatusStore = create<TrackerStatus>(() => ({
   latestFix: null,
 }));
 
-export interface TrackedTrip {
+interface TrackedTrip {
   tripId: string;
   deviceId: string;
   target: Coordinates;
 }
 
-export interface TripTracker {
+interface TripTracker {
   /** Calling it again for the same trip restarts the location source and keeps the ping schedule. */
   start: (trip: TrackedTrip) => void;
   /** Also ends a native task that an earlier process left running. */

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 export const SEED = 1;
 
-export interface InputField {
+interface InputField {
   /** Empty for the input itself. */
   path: string[];
   value: unknown;

@@ -12,7 +12,7 @@ const REQUIRED_SETTINGS = {
   SMS_ADDRESS_TEMPLATE: '{phone}@sms.example.test',
 };
 
-export function getTokenUserId(customToken: string): string {
+function getTokenUserId(customToken: string): string {
   const [, payload = ''] = customToken.split('.');
   return JSON.parse(Buffer.from(payload, 'base64url').toString()).uid;
 }

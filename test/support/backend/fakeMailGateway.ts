@@ -1,6 +1,6 @@
 import type { MailGateway, MailMessage } from '../../../backend/src/gateways/mailGateway';
 
-export interface FakeMailGateway extends MailGateway {
+interface FakeMailGateway extends MailGateway {
   /** Oldest first. */
   readonly sentMessages: MailMessage[];
   /** While true, every call rejects and nothing is recorded. */

@@ -1,6 +1,6 @@
 import type { EpochMs } from '@farelane/domain';
 
-export interface TestClock {
+interface TestClock {
   readonly now: EpochMs;
   advance(durationMs: number): void;
   set(time: EpochMs): void;

@@ -25,7 +25,7 @@ export type SceneState =
   | 'completed'
   | 'reported';
 
-export interface SceneIds {
+interface SceneIds {
   requestId: string;
   tripId: string;
   operatorId: string;

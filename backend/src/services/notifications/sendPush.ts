@@ -7,7 +7,7 @@ import type { ServiceContext } from '../context';
 /** Short, because a command replies only after its pushes. */
 export const PUSH_TIMEOUT_MS = 2 * SECOND_MS;
 
-export type PushMessage = Pick<UserNotification, 'userId' | 'title' | 'body' | 'refId'>;
+type PushMessage = Pick<UserNotification, 'userId' | 'title' | 'body' | 'refId'>;
 
 /** Never rejects: the event that a push announces has already been committed. */
 export async function sendPush(

@@ -30,7 +30,7 @@ export interface KeyTime {
   secondaryDetail: string | null;
 }
 
-export interface TripDescription {
+interface TripDescription {
   badge: StatusBadge;
   headline: string;
   keyTime: KeyTime | null;

@@ -6,7 +6,7 @@ import { renderExpiredPage, renderNotFoundPage } from './messagePages';
 import { renderDeleteAccountPage } from './renderDeleteAccountPage';
 import { renderTripPage } from './renderTripPage';
 
-export interface PublicPage {
+interface PublicPage {
   status: 200 | 404 | 410;
   body: string;
 }

@@ -13,7 +13,7 @@ export interface Box extends Point {
   height: number;
 }
 
-export interface LabelCandidate {
+interface LabelCandidate {
   text: string;
   marker: Box;
 }

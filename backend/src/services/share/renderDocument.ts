@@ -41,7 +41,7 @@ const refreshControls = html`
   ${scriptElement}
 `;
 
-export interface PageContent {
+interface PageContent {
   title: string;
   main: Markup;
   badge?: StatusBadge;

@@ -2,7 +2,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../hooks/useTheme';
 
-export const VEHICLE_SYMBOL_SIZE = 56;
+const VEHICLE_SYMBOL_SIZE = 56;
 export const VEHICLE_ACCESSIBILITY_LABEL = 'Vehicle';
 
 /** Points north; the map rotates it. */

@@ -6,7 +6,7 @@ import {
   type Trip,
 } from '@farelane/domain';
 
-export type TripListRow =
+type TripListRow =
   | { type: 'heading'; key: string; title: string; detail: string | null }
   | { type: 'trip'; key: string; trip: Trip };
 

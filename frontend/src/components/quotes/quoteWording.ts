@@ -15,7 +15,7 @@ import {
 import type { ColorRole } from '../../constants/theme';
 import type { IconName } from '../ui/Icon';
 
-export interface TermDescription {
+interface TermDescription {
   icon: IconName;
   iconColor: ColorRole;
   title: string;

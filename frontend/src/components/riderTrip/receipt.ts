@@ -12,7 +12,7 @@ import {
 
 import { describeTerms, formatCar, getCompanyName } from '../quotes/quoteWording';
 
-export interface ReceiptLine {
+interface ReceiptLine {
   label: string;
   value: string;
 }

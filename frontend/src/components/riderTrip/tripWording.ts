@@ -23,12 +23,12 @@ import {
 
 import { getCompanyName } from '../quotes/quoteWording';
 
-export interface TripStatusText {
+interface TripStatusText {
   title: string;
   detail: string;
 }
 
-export interface LiveTripStatus extends TripStatusText {
+interface LiveTripStatus extends TripStatusText {
   /** Null without a fresh position. */
   eta: string | null;
   /** Why a tracked trip has no fresh position. */

@@ -122,7 +122,7 @@ export function toTripPlanInput(values: TripFormValues, route: PlannedRoute, pri
       : null,
   };
 }
-export type TripPlanInput = ReturnType<typeof toTripPlanInput>;
+type TripPlanInput = ReturnType<typeof toTripPlanInput>;
 
 const formFieldByPlanPath: Record<string, string> = {
   proposedPrice: 'priceText',

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { typography, type ColorRole, type TextVariant } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
   align?: 'left' | 'center' | 'right';

@@ -1,7 +1,7 @@
 import { createContext, use } from 'react';
 import { useTheme } from '../../hooks/useTheme';
 
-export type SurfaceRole = 'background' | 'surface' | 'inset';
+type SurfaceRole = 'background' | 'surface' | 'inset';
 
 /** The colour role of the nearest screen, sheet or card. */
 export const SurfaceContext = createContext<SurfaceRole>('surface');

@@ -30,7 +30,7 @@ export const getAreaRequestsSource = (area: ServiceArea, maxCount: number) =>
   createOpenRequestsSource(area, `areaRequests:${maxCount}`, [limit(maxCount)]);
 
 /** Where and from when a booked car is free for its way home. */
-export interface ReturnLegWindow {
+interface ReturnLegWindow {
   area: ServiceArea;
   freeAt: EpochMs;
 }

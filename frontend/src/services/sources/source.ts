@@ -17,7 +17,7 @@ export interface SourceObserver<Data> {
   onError: (error: unknown) => void;
 }
 
-export interface SourceOptions {
+interface SourceOptions {
   /** Keeps the last value on the phone, so that it is readable after a restart without signal. */
   isPersisted?: boolean;
 }
