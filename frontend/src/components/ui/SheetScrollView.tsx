@@ -1,4 +1,9 @@
-import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetScrollView,
+  type BottomSheetScrollViewMethods,
+  type ScrollEventsHandlersHookType,
+  useScrollEventsHandlersDefault,
+} from '@gorhom/bottom-sheet';
 import { useCallback, useRef, type ReactNode } from 'react';
 import { StyleSheet, TextInput, View, type LayoutChangeEvent } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,6 +14,16 @@ interface SheetScrollViewProps {
   onContentLayout: (event: LayoutChangeEvent) => void;
   children: ReactNode;
 }
+
+/**
+ * The default `handleOnScroll` resets the offset unless the sheet rests at its highest snap point,
+ * which would undo the scroll to the focused input.
+ */
+const useScrollHandlers: ScrollEventsHandlersHookType = (scrollRef, contentOffsetY) => {
+  const handlers = useScrollEventsHandlersDefault(scrollRef, contentOffsetY);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  return isKeyboardVisible ? { ...handlers, handleOnScroll: undefined } : handlers;
+};
 
 /** The scrolling body of a sheet. Keeps the focused input visible when the keyboard shrinks it. */
 export function SheetScrollView({ onContentLayout, children }: SheetScrollViewProps) {
@@ -39,6 +54,7 @@ export function SheetScrollView({ onContentLayout, children }: SheetScrollViewPr
     <BottomSheetScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      scrollEventsHandlersHook={useScrollHandlers}
       onLayout={scrollToFocusedInput}
     >
       <View ref={contentRef} onLayout={onContentLayout} style={styles.content}>
