@@ -20,7 +20,8 @@ export function SwitchRow({ value, onChange, isDisabled, ...rowProps }: SwitchRo
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={(nextValue) => {
