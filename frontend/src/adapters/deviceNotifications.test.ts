@@ -6,6 +6,7 @@ jest.mock('expo-notifications', () => ({
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
 }));
 
 const notifications = jest.mocked(Notifications);
@@ -17,6 +18,14 @@ const emitTap = (data) =>
 
 beforeEach(() => {
   jest.resetAllMocks();
+});
+
+it.each([
+  [true, 'undetermined'],
+  [false, 'blocked'],
+])('reports a denial with canAskAgain %s as %s', async (canAskAgain, expectedStatus) => {
+  notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain });
+  expect(await deviceNotifications.getPermission()).toBe(expectedStatus);
 });
 
 it('reports the refId of a tapped notification', () => {

@@ -4,7 +4,11 @@ import { toPermissionStatus } from './toPermissionStatus';
 import type { NotificationsAdapter } from './types';
 
 export const deviceNotifications: NotificationsAdapter = {
-  getPermission: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+  async getPermission() {
+    const status = toPermissionStatus(await Notifications.getPermissionsAsync());
+    // Android 13 reports `denied` before the first prompt too, and can still show one.
+    return status === 'denied' ? 'undetermined' : status;
+  },
 
   async requestPermission() {
     // Android 13 shows the permission prompt only after a channel exists.
