@@ -7,7 +7,9 @@ jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: {},
   ActivityType: {},
+  getCurrentPositionAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   hasStartedLocationUpdatesAsync: jest.fn(),
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),
@@ -98,4 +100,14 @@ it('removes the watcher when tracking stops', async () => {
   await startForegroundTracking();
   await deviceLocation.stopTracking();
   expect(removeWatcher).toHaveBeenCalledTimes(1);
+});
+
+it('does not show the location settings dialog again after it was declined', async () => {
+  location.getCurrentPositionAsync.mockRejectedValue(new Error('Unsatisfied device settings'));
+
+  await expect(deviceLocation.getCurrentPosition()).rejects.toThrow();
+  await expect(deviceLocation.getCurrentPosition()).rejects.toThrow();
+
+  const calls = location.getCurrentPositionAsync.mock.calls;
+  expect(calls.map(([options]) => options.mayShowUserSettingsDialog)).toEqual([true, false]);
 });

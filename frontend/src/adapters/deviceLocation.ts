@@ -16,6 +16,7 @@ const locationOptions: Location.LocationOptions = {
   accuracy: Location.Accuracy.Highest,
   distanceInterval: 0,
   timeInterval: 2000,
+  mayShowUserSettingsDialog: false,
 };
 
 const taskOptions: Location.LocationTaskOptions = {
@@ -31,6 +32,7 @@ const taskOptions: Location.LocationTaskOptions = {
   },
 };
 
+let mayShowUserSettingsDialog = true;
 let trackingOptions: TrackingOptions | null = null;
 let watcher: Location.LocationSubscription | null = null;
 let watcherRetryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -52,6 +54,22 @@ function toLocationFix({ coords, timestamp }: Location.LocationObject): Location
 
 function reportLocation(location: Location.LocationObject): void {
   trackingOptions?.onFix(toLocationFix(location));
+}
+
+/**
+ * Android offers to turn location on until a request fails. Declining returns to the app, which
+ * requests the position again, so the dialog would otherwise never stay closed.
+ */
+async function requestLocation(): Promise<Location.LocationObject> {
+  try {
+    return await Location.getCurrentPositionAsync({
+      accuracy: Location.Accuracy.High,
+      mayShowUserSettingsDialog,
+    });
+  } catch (error) {
+    mayShowUserSettingsDialog = false;
+    throw error;
+  }
 }
 
 function stopWatcher(): void {
@@ -118,7 +136,7 @@ export const deviceLocation: LocationAdapter = {
       (await Location.getLastKnownPositionAsync({
         maxAge: MAX_POSITION_AGE_MS,
         requiredAccuracy: MAX_POSITION_ERROR_METRES,
-      })) ?? (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+      })) ?? (await requestLocation());
     return { lat: coords.latitude, lng: coords.longitude };
   },
 
