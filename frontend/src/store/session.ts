@@ -44,9 +44,7 @@ export function startSession({
       resetAccountStores();
       clearServerData();
     }
-    // A known account opens at once; reading its claim may need the network.
-    if (userId === null || account?.userId === userId) onReady();
-    if (userId === null) return;
+    if (userId === null) return onReady();
 
     const isAdmin = await readAdminClaim(client).catch(
       () => account?.userId === userId && account.isAdmin,
@@ -56,6 +54,12 @@ export function startSession({
     onReady();
     if (account?.userId !== userId) requestConnectionCheck();
   }
+
+  // A stored account opens at once. Firebase Auth reloads the user over the network before it
+  // reports one, which takes up to a minute on a weak signal.
+  void hydration.then(() => {
+    if (useAccountStore.getState().account) onReady();
+  });
 
   const unsubscribeFromUser = subscribeToUserId(client, (userId) => void handleUserChange(userId));
   const stopConnectionMonitor = startConnectionMonitor(client);
