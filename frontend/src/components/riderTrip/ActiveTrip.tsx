@@ -2,6 +2,7 @@ import { formatAmount, getCancellationTerms, isAwaitingPickup, type Trip } from 
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { durations } from '../../constants/theme';
 import { getServerNow } from '../../store/clockStore';
 import { SendButton } from '../data/SendButton';
 import { Button } from '../ui/Button';
@@ -37,10 +38,13 @@ export function ActiveTrip({ trip }: { trip: Trip }) {
   const isCodeNext = trip.status === 'enRoute' && (!needsPlateCheck || trip.codeLockCount > 0);
 
   function reportMismatch() {
-    if (getCancellationTerms(trip, 'wrongVehicle', getServerNow()))
-      return setSheetName('wrongVehicle');
     closeSheet();
-    navigation.navigate('ReportProblem', { tripId, category: 'wrongVehicle' });
+    if (getCancellationTerms(trip, 'wrongVehicle', getServerNow())) {
+      // iOS refuses to present a modal while it is dismissing another.
+      setTimeout(() => setSheetName('wrongVehicle'), durations.fast);
+    } else {
+      navigation.navigate('ReportProblem', { tripId, category: 'wrongVehicle' });
+    }
   }
 
   function renderPrimaryButton() {
