@@ -45,7 +45,7 @@ function RatingForm({ trip }: { trip: Trip }) {
       const { isOk } = await rateTrip.run(commandSchemas.rateTrip.parse({ ...values, tripId }));
       if (isOk) {
         showToast({ tone: 'success', title: 'Thanks for your rating' });
-        navigation.popToTop();
+        if (navigation.isFocused()) navigation.popToTop();
       }
       return isOk;
     },
