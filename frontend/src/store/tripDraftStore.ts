@@ -17,10 +17,12 @@ const tripDraftSchema = z.object({
   dropoff: placeChoiceSchema.nullable(),
   /** The last attempt to send this draft. It may have reached the server although no reply came. */
   submission: z.object({ requestId: z.string(), planKey: z.string() }).nullable(),
+  /** What Book again or a saved place filled in. Replacing it loses nothing that the rider typed. */
+  prefilledTexts: z.array(z.string()),
 });
 type TripDraft = z.infer<typeof tripDraftSchema>;
 
-const emptyDraft: TripDraft = { pickup: null, dropoff: null, submission: null };
+const emptyDraft: TripDraft = { pickup: null, dropoff: null, submission: null, prefilledTexts: [] };
 
 export const useTripDraftStore = createPersistedStore({
   name: 'tripDraft',

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { ReplaceDraftSheet } from '../tripForm/ReplaceDraftSheet';
 import { useBookAgain } from '../tripForm/useBookAgain';
 import { ItineraryCard } from '../trips/ItineraryCard';
 import { badgeByRequestStatus, getPaymentCaption, getTripBadge } from '../trips/statusBadges';
@@ -21,7 +22,7 @@ interface PastItineraryCardProps {
 /** An ended trip or request, with Book again. */
 export function PastItineraryCard({ source, variant, action }: PastItineraryCardProps) {
   const navigation = useNavigation();
-  const bookAgain = useBookAgain();
+  const { bookAgain, sheetProps } = useBookAgain();
   return (
     <Card variant={variant} padding="none" gap="none">
       {'fare' in source ? (
@@ -53,6 +54,7 @@ export function PastItineraryCard({ source, variant, action }: PastItineraryCard
         />
         {action}
       </Row>
+      <ReplaceDraftSheet {...sheetProps} />
     </Card>
   );
 }

@@ -5,6 +5,9 @@ import { useSavedPlaces } from '../../hooks/useSavedPlaces';
 import type { PlaceChoice } from '../../store/placeChoice';
 import { updateTripDraft, useTripDraftStore } from '../../store/tripDraftStore';
 import { PlaceChips } from '../places/PlaceChips';
+import { listDraftAddresses } from '../tripForm/draftTexts';
+import { ReplaceDraftSheet } from '../tripForm/ReplaceDraftSheet';
+import { useDraftReplacement } from '../tripForm/useDraftReplacement';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 
@@ -17,6 +20,7 @@ interface PlanTripActionsProps {
 export function PlanTripActions({ currentPlace, invitesSaving }: PlanTripActionsProps) {
   const navigation = useNavigation();
   const savedPlaces = useSavedPlaces().data;
+  const { requestReplacement, sheetProps } = useDraftReplacement();
 
   function openSearch(): void {
     // A draft's "current location" may be where the rider was days ago.
@@ -29,7 +33,7 @@ export function PlanTripActions({ currentPlace, invitesSaving }: PlanTripActions
   function planTripTo(dropoff: PlaceChoice): void {
     const pickup =
       currentPlace && !getRouteError({ pickup: currentPlace, dropoff }) ? currentPlace : null;
-    updateTripDraft({ pickup, dropoff });
+    updateTripDraft({ pickup, dropoff, prefilledTexts: [dropoff.address] });
     if (pickup) navigation.navigate('TripForm');
     else navigation.navigate('AddressSearch', { field: 'pickup' });
   }
@@ -40,7 +44,7 @@ export function PlanTripActions({ currentPlace, invitesSaving }: PlanTripActions
       {savedPlaces && (savedPlaces.length > 0 || invitesSaving) && (
         <PlaceChips
           savedPlaces={savedPlaces}
-          onSelect={planTripTo}
+          onSelect={(place) => requestReplacement(listDraftAddresses(), () => planTripTo(place))}
           trailing={
             <Chip
               label={savedPlaces.length > 0 ? 'Edit places' : 'Save home and work'}
@@ -51,6 +55,7 @@ export function PlanTripActions({ currentPlace, invitesSaving }: PlanTripActions
           }
         />
       )}
+      <ReplaceDraftSheet {...sheetProps} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import type { CancellationRule, Trip } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useCanRateTrip } from '../../hooks/useCanRateTrip';
+import { ReplaceDraftSheet } from '../tripForm/ReplaceDraftSheet';
 import { useBookAgain } from '../tripForm/useBookAgain';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -80,7 +81,7 @@ export function EndedTrip({ trip }: { trip: Trip }) {
 
 function EndedTripActions({ trip }: { trip: Trip }) {
   const navigation = useNavigation();
-  const bookAgain = useBookAgain();
+  const { bookAgain, sheetProps } = useBookAgain();
   const canRate = useCanRateTrip(trip);
   const { id: tripId, cancellation } = trip;
 
@@ -120,6 +121,7 @@ function EndedTripActions({ trip }: { trip: Trip }) {
         </Row>
       )}
       {renderPrimaryButton()}
+      <ReplaceDraftSheet {...sheetProps} />
     </>
   );
 }

@@ -10,7 +10,9 @@ import { saveDraft } from '../../store/draftStore';
 import { fromExactPlace } from '../../store/placeChoice';
 import { showToast } from '../../store/toastStore';
 import { TRIP_FORM_DRAFT_KEY, updateTripDraft } from '../../store/tripDraftStore';
+import { listDraftTexts } from './draftTexts';
 import { getRepeatValues } from './tripFormValues';
+import { useDraftReplacement } from './useDraftReplacement';
 
 /** The places of a trip or request are rounded; a paid trip and a request's details hold the doors. */
 async function readExactDetails(
@@ -21,10 +23,11 @@ async function readExactDetails(
   return source.contact ?? readRequestDetails(client, source.requestId);
 }
 
-/** Opens the Trip Form filled in from an earlier trip or request. */
-export function useBookAgain(): (source: Trip | TripRequest) => void {
+/** Opens the Trip Form filled in from an earlier trip or request. Needs a `ReplaceDraftSheet`. */
+export function useBookAgain() {
   const navigation = useNavigation();
   const readDetails = useAction(readExactDetails);
+  const { requestReplacement, sheetProps } = useDraftReplacement();
 
   async function openTripForm(source: Trip | TripRequest): Promise<void> {
     const result = await readDetails.run(source);
@@ -39,12 +42,17 @@ export function useBookAgain(): (source: Trip | TripRequest) => void {
       dropoff: fromExactPlace(details.dropoff),
     };
     const values = getRepeatValues(source, { route, passenger: details.passenger }, getServerNow());
-    saveDraft(TRIP_FORM_DRAFT_KEY, values);
-    updateTripDraft({ ...route, submission: null });
-    navigation.navigate('TripForm');
+    requestReplacement(listDraftTexts(), () => {
+      saveDraft(TRIP_FORM_DRAFT_KEY, values);
+      updateTripDraft({ ...route, submission: null });
+      updateTripDraft({ prefilledTexts: listDraftTexts() });
+      navigation.navigate('TripForm');
+    });
   }
 
-  return (source) => {
+  function bookAgain(source: Trip | TripRequest): void {
     if (!readDetails.isPending) void openTripForm(source);
-  };
+  }
+
+  return { bookAgain, sheetProps };
 }

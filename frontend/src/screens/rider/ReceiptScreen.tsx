@@ -8,6 +8,7 @@ import {
   listAmountLines,
   listTripLines,
 } from '../../components/riderTrip/receipt';
+import { ReplaceDraftSheet } from '../../components/tripForm/ReplaceDraftSheet';
 import { useBookAgain } from '../../components/tripForm/useBookAgain';
 import { RouteSummary } from '../../components/trips/RouteSummary';
 import { getTripBadge } from '../../components/trips/statusBadges';
@@ -31,7 +32,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>) {
 
 function Receipt({ trip }: { trip: Trip }) {
   const { system } = useAdapters();
-  const bookAgain = useBookAgain();
+  const { bookAgain, sheetProps } = useBookAgain();
   return (
     <StackScreen
       title="Receipt"
@@ -83,6 +84,7 @@ function Receipt({ trip }: { trip: Trip }) {
         variant="secondary"
         onPress={() => bookAgain(trip)}
       />
+      <ReplaceDraftSheet {...sheetProps} />
     </StackScreen>
   );
 }
