@@ -7,16 +7,16 @@ import type { LedgerEntry, LedgerStore } from '../../test/fakes/ledgerStore';
  * `getFirestore` is called on use, because the Firebase app does not exist at module load.
  */
 export function createFirestoreLedgerStore(getFirestore: () => Firestore): LedgerStore {
-  const getReference = (idempotencyKey: string) =>
-    getFirestore().collection('fakePaymentLedger').doc(encodeURIComponent(idempotencyKey));
+  const getReference = (ref: string) =>
+    getFirestore().collection('fakePaymentLedger').doc(encodeURIComponent(ref));
   const readEntry = (snapshot: { data(): unknown }) =>
     (snapshot.data() as LedgerEntry | undefined) ?? null;
 
   return {
-    getEntry: async (idempotencyKey) => readEntry(await getReference(idempotencyKey).get()),
-    updateEntry: (idempotencyKey, update) =>
+    getEntry: async (ref) => readEntry(await getReference(ref).get()),
+    updateEntry: (ref, update) =>
       getFirestore().runTransaction(async (transaction) => {
-        const reference = getReference(idempotencyKey);
+        const reference = getReference(ref);
         const entry = update(readEntry(await transaction.get(reference)));
         transaction.set(reference, entry);
         return entry;

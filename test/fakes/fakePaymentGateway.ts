@@ -1,8 +1,10 @@
+import { createHash } from 'node:crypto';
+
 import type { PaymentGateway } from '../../backend/src/gateways/paymentGateway';
 import { getRefundedAmount, type LedgerEntry, type LedgerStore } from './ledgerStore';
 import { getTestCardOutcome } from './testCards';
 
-const REF_PREFIX = 'charge_';
+const REF_HASH_LENGTH = 12;
 
 /** A lost request has no effect. A lost reply follows an effect that the caller cannot see. */
 type PaymentFault = 'requestLost' | 'replyLost';
@@ -12,9 +14,15 @@ interface FakePaymentGateway extends PaymentGateway {
   injectFault(method: keyof PaymentGateway, fault: PaymentFault): void;
 }
 
+/** As short as a provider's reference, since the receipt shows it. */
+function getChargeRef(idempotencyKey: string): string {
+  const hash = createHash('sha256').update(idempotencyKey).digest('hex');
+  return `PAY-${hash.slice(0, REF_HASH_LENGTH).toUpperCase()}`;
+}
+
 function getChargeResult({ status, idempotencyKey }: LedgerEntry) {
   return status === 'charged'
-    ? { ref: REF_PREFIX + idempotencyKey }
+    ? { ref: getChargeRef(idempotencyKey) }
     : { error: 'declined' as const };
 }
 
@@ -28,14 +36,14 @@ function createLedgerGateway(ledger: LedgerStore): PaymentGateway {
   return {
     async charge(tripId, amount, currency, { cardToken, idempotencyKey }) {
       assertPositiveAmount(amount);
-      const earlierEntry = await ledger.getEntry(idempotencyKey);
+      const earlierEntry = await ledger.getEntry(getChargeRef(idempotencyKey));
       if (earlierEntry) return getChargeResult(earlierEntry);
 
       const outcome = getTestCardOutcome(cardToken);
       if (outcome === 'timeout') return { error: 'timedOut' };
       const status = outcome === 'decline' ? 'declined' : 'charged';
       const entry = await ledger.updateEntry(
-        idempotencyKey,
+        getChargeRef(idempotencyKey),
         (concurrentEntry) =>
           concurrentEntry ?? { idempotencyKey, tripId, amount, currency, status, refunds: [] },
       );
@@ -44,7 +52,7 @@ function createLedgerGateway(ledger: LedgerStore): PaymentGateway {
 
     async refund(ref, amount, { idempotencyKey }) {
       assertPositiveAmount(amount);
-      await ledger.updateEntry(ref.replace(REF_PREFIX, ''), (entry) => {
+      await ledger.updateEntry(ref, (entry) => {
         if (entry?.status !== 'charged') throw new Error(`No charge has ref ${ref}`);
         if (entry.refunds.some((refund) => refund.idempotencyKey === idempotencyKey)) return entry;
         const refundableAmount = entry.amount - getRefundedAmount(entry);
@@ -56,7 +64,7 @@ function createLedgerGateway(ledger: LedgerStore): PaymentGateway {
     },
 
     async findCharge(idempotencyKey) {
-      const entry = await ledger.getEntry(idempotencyKey);
+      const entry = await ledger.getEntry(getChargeRef(idempotencyKey));
       return entry && getChargeResult(entry);
     },
   };

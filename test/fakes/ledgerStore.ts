@@ -7,12 +7,12 @@ export interface LedgerEntry {
   refunds: { idempotencyKey: string; amount: number }[];
 }
 
-/** Holds the payment fake's charges, by idempotency key. */
+/** Holds the payment fake's charges, by payment reference. */
 export interface LedgerStore {
-  getEntry(idempotencyKey: string): Promise<LedgerEntry | null>;
+  getEntry(ref: string): Promise<LedgerEntry | null>;
   /** Atomically replaces an entry with the result of `update`, and returns that result. */
   updateEntry(
-    idempotencyKey: string,
+    ref: string,
     update: (entry: LedgerEntry | null) => LedgerEntry,
   ): Promise<LedgerEntry>;
 }
@@ -25,10 +25,10 @@ interface MemoryLedgerStore extends LedgerStore {
 export function createMemoryLedgerStore(): MemoryLedgerStore {
   const entries = new Map<string, LedgerEntry>();
   return {
-    getEntry: async (idempotencyKey) => entries.get(idempotencyKey) ?? null,
-    async updateEntry(idempotencyKey, update) {
-      const entry = update(entries.get(idempotencyKey) ?? null);
-      entries.set(idempotencyKey, entry);
+    getEntry: async (ref) => entries.get(ref) ?? null,
+    async updateEntry(ref, update) {
+      const entry = update(entries.get(ref) ?? null);
+      entries.set(ref, entry);
       return entry;
     },
     listCharges: (tripId) =>
