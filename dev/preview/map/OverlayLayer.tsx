@@ -6,7 +6,7 @@ import { PILL_HEIGHT } from '../../../frontend/src/components/map/MarkerView';
 import { mapStrokeWidths } from '../../../frontend/src/constants/mapStyles';
 import { fontFamilies } from '../../../frontend/src/constants/theme';
 import { useTheme } from '../../../frontend/src/hooks/useTheme';
-import { getPlaceLabels } from './placeLabels';
+import { type Box, getPlaceLabels, getTextWidth } from './placeLabels';
 import { toSvgPath, type Projection } from './projection';
 
 function getCircleGeometry({ centre, radiusKm }: MapCircle, projection: Projection) {
@@ -15,19 +15,40 @@ function getCircleGeometry({ centre, radiusKm }: MapCircle, projection: Projecti
   return { cx: x, cy: y, r: y - projection.toScreenPoint({ ...centre, lat: north }).y };
 }
 
-export function OverlayLayer({
-  projection,
-  circle,
-  plannedRoute,
-  drivenPath = [],
-  markers = [],
-}: MapViewProps & { projection: Projection }) {
+const DOT_SIZE = 28;
+const HALO_SIZE = 56;
+const ROUTE_CLEARANCE = 6;
+
+/** What a place name must not lie under: markers, their labels, the vehicle and the route. */
+function listObstacles(
+  { markers = [], vehicle, plannedRoute }: MapViewProps,
+  projection: Projection,
+) {
+  const getSquare = (position: Coordinates, size: number): Box => ({
+    ...projection.toScreenPoint(position),
+    width: size,
+    height: size,
+  });
+  const markerBoxes = markers.flatMap(({ kind, position, label }) => {
+    const box = getSquare(position, kind === 'currentLocation' ? HALO_SIZE : DOT_SIZE);
+    if (!label) return [box];
+    return [box, { ...box, y: box.y - PILL_HEIGHT, width: getTextWidth(label) + PILL_HEIGHT }];
+  });
+  const routePoints = plannedRoute ? getArcPoints(plannedRoute.from, plannedRoute.to) : [];
+  return [
+    ...markerBoxes,
+    ...(vehicle ? [getSquare(vehicle.position, HALO_SIZE)] : []),
+    ...routePoints.map((point) => getSquare(point, ROUTE_CLEARANCE)),
+  ];
+}
+
+export function OverlayLayer({ projection, ...props }: MapViewProps & { projection: Projection }) {
+  const { circle, plannedRoute, drivenPath = [], markers = [] } = props;
   const { colors } = useTheme();
   const toPath = (points: Coordinates[]) => toSvgPath(points.map(projection.toScreenPoint));
-  const markerPoints = markers.flatMap(({ position, label }) => {
-    const point = projection.toScreenPoint(position);
-    return label ? [point, { x: point.x, y: point.y - PILL_HEIGHT }] : [point];
-  });
+  const placeLabels = getPlaceLabels(projection, listObstacles(props, projection)).filter(
+    ({ name }) => !markers.some(({ label }) => label === name),
+  );
   return (
     <>
       {circle && (
@@ -38,7 +59,7 @@ export function OverlayLayer({
           strokeWidth={mapStrokeWidths.circle}
         />
       )}
-      {getPlaceLabels(projection, markerPoints).map(({ name, x, y }) => (
+      {placeLabels.map(({ name, x, y }) => (
         <Text
           key={name}
           x={x}

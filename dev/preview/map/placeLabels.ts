@@ -1,4 +1,4 @@
-import type { Point } from '../../../frontend/src/components/map/viewport';
+import type { Point, Size } from '../../../frontend/src/components/map/viewport';
 import type { Projection } from './projection';
 
 type PlaceRow = [name: string, lat: number, lng: number];
@@ -13,6 +13,7 @@ const CITIES: PlaceRow[] = [
   ['Delhi', 28.614, 77.209],
   ['Kolkata', 22.573, 88.364],
   ['Pune', 18.52, 73.857],
+  ['Nagpur', 21.146, 79.088],
   ['Kochi', 9.931, 76.267],
   ['Mangaluru', 12.914, 74.856],
   ['Coimbatore', 11.017, 76.956],
@@ -51,30 +52,47 @@ const LOCALITIES: PlaceRow[] = [
 ];
 
 const LOCALITY_MIN_ZOOM = 10;
-/** Puts a name below a marker that stands on the place. */
-const LABEL_OFFSET_Y = 42;
-const EDGE_MARGIN = 36;
-const LABEL_CLEARANCE = { x: 72, y: 28 };
+const CHARACTER_WIDTH = 6.6;
+const LABEL_HEIGHT = 18;
+/** Distances below a place at which its name may stand: clear of a pin, a dot, then a halo. */
+const LABEL_OFFSETS_Y = [12, 26, 40];
 
-/** The place names that overlap neither each other nor one of `markerPoints`. */
-export function getPlaceLabels(projection: Projection, markerPoints: Point[]) {
-  const rows = projection.zoom >= LOCALITY_MIN_ZOOM ? [...CITIES, ...LOCALITIES] : CITIES;
-  const labels: (Point & { name: string })[] = [];
-  const isNear = (first: Point, second: Point) =>
-    Math.abs(first.x - second.x) < LABEL_CLEARANCE.x &&
-    Math.abs(first.y - second.y) < LABEL_CLEARANCE.y;
+/** A rectangle on the screen, by its centre. */
+export type Box = Point & Size;
 
-  const isClear = (point: Point) =>
-    point.x > EDGE_MARGIN &&
-    point.x < projection.size.width - EDGE_MARGIN &&
-    ![...markerPoints, ...labels].some((other) => isNear(point, other));
+const isOverlapping = (first: Box, second: Box) =>
+  Math.abs(first.x - second.x) < (first.width + second.width) / 2 &&
+  Math.abs(first.y - second.y) < (first.height + second.height) / 2;
+
+export const getTextWidth = (text: string): number => text.length * CHARACTER_WIDTH + 12;
+
+/** The place names that are fully visible, and overlap neither each other nor `obstacles`. */
+export function getPlaceLabels(projection: Projection, obstacles: Box[]) {
+  const { zoom, size, padding } = projection;
+  const rows = zoom >= LOCALITY_MIN_ZOOM ? [...CITIES, ...LOCALITIES] : CITIES;
+  const labels: (Box & { name: string })[] = [];
+  const isClear = (box: Box) =>
+    box.x > box.width / 2 &&
+    box.x < size.width - box.width / 2 &&
+    box.y > padding.top + box.height / 2 &&
+    box.y < size.height - padding.bottom - box.height / 2 &&
+    ![...obstacles, ...labels].some((other) => isOverlapping(box, other));
 
   for (const [name, lat, lng] of rows) {
-    const point = projection.toScreenPoint({ lat, lng });
-    const label = [point, { x: point.x, y: point.y + LABEL_OFFSET_Y }].find(isClear);
-    if (label) {
-      labels.push({ name, ...label });
-    }
+    const { x, y } = projection.toScreenPoint({ lat, lng });
+    const isUnderObstacle = obstacles.some((box) =>
+      isOverlapping(box, { x, y, width: 0, height: 0 }),
+    );
+    const label = LABEL_OFFSETS_Y.slice(0, isUnderObstacle ? undefined : 1)
+      .map((offset) => ({
+        name,
+        x,
+        y: y + offset,
+        width: getTextWidth(name),
+        height: LABEL_HEIGHT,
+      }))
+      .find(isClear);
+    if (label) labels.push(label);
   }
   return labels;
 }

@@ -22,6 +22,7 @@ export function createProjection({ centre, zoom }: Viewport, size: Size, padding
   return {
     zoom,
     size,
+    padding,
     origin,
     worldSize,
     toScreenPoint(coordinates: Coordinates): Point {
