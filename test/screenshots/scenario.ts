@@ -4,14 +4,16 @@ import type { Page } from 'playwright-core';
 
 import { ROOT_DIRECTORY } from '../../dev/runner/constants';
 import { PHONE_VIEWPORT, type PreviewOptions } from '../support/browser/openPreview';
+import { scaleFonts } from './scaleFonts';
 
 export const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'artifacts/screenshots');
 
 export const VARIANTS = [
-  { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT },
-  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 } },
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, fontScale: 1 },
+  { name: 'small', colorScheme: 'light', viewport: { width: 320, height: 568 }, fontScale: 1 },
+  { name: 'large-text', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 2 },
   // Last, so that the scenario continues in it.
-  { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT },
+  { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 1 },
 ] as const;
 export type Variant = (typeof VARIANTS)[number];
 
@@ -35,6 +37,9 @@ export async function takeScreenshot(
   // A render that reads the new scheme before the next frame suppresses its change event.
   await page.evaluate('new Promise(requestAnimationFrame)');
   await page.setViewportSize(variant.viewport);
+  // A resize renders in the next frame, and its new text must be scaled too.
+  await page.evaluate('new Promise(requestAnimationFrame)');
+  await scaleFonts(page, variant.fontScale);
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.screenshot({ path: filePath, caret: 'hide' });
 }
