@@ -21,12 +21,12 @@ import { pressButton } from '../support/app/riderSteps';
 const HASSAN = { label: 'Hassan', lat: 13, lng: 76.1 };
 
 /** From top to bottom. The list reuses its cells, so their order in the tree says nothing. */
-function getListedRoutes(): string[] {
+function getListedDropoffs(): string[] {
   const getRowIndex = (element) => element.props.index ?? getRowIndex(element.parent);
   return screen
-    .getAllByRole('button', { name: /per km, / })
+    .getAllByLabelText(/^To /)
     .sort((first, second) => getRowIndex(first) - getRowIndex(second))
-    .map((button) => button.props.accessibilityLabel.split(',')[0]);
+    .map((text) => text.props.children);
 }
 
 async function openFeedOfThree() {
@@ -67,7 +67,7 @@ describe('the feed', () => {
     await renderApp({ user: operator });
 
     await screen.findByRole('button', { name: REQUEST_CARD_NAME });
-    expect(getListedRoutes()).toEqual(['Koramangala to Mysore Palace']);
+    expect(getListedDropoffs()).toEqual(['Mysore Palace']);
   });
 
   test('a request leaves at its expiry, before the server records it', async () => {
@@ -83,12 +83,12 @@ describe('the feed', () => {
 
   test('sorting by price per km puts the best paid request first', async () => {
     await openFeedOfThree();
-    expect(getListedRoutes()[2]).toBe('Koramangala to Hassan');
+    expect(getListedDropoffs()[2]).toBe('Hassan');
 
     await pressButton(/^Sort by/);
     await selectOption('Best per km');
 
-    await waitFor(() => expect(getListedRoutes()[0]).toBe('Koramangala to Hassan'));
+    await waitFor(() => expect(getListedDropoffs()[0]).toBe('Hassan'));
   });
 
   test.each([
@@ -100,7 +100,7 @@ describe('the feed', () => {
     await pressButton(filterName);
     await selectOption(optionName);
 
-    await waitFor(() => expect(getListedRoutes()).toEqual(['Koramangala to Hassan']));
+    await waitFor(() => expect(getListedDropoffs()).toEqual(['Hassan']));
   });
 
   test('a request that fills the way home is listed from outside the service area', async () => {

@@ -47,7 +47,7 @@ describe('comparing quotes', () => {
     expect(
       await screen.findByRole('button', { name: 'Notifications, 2 unread' }),
     ).toBeOnTheScreen();
-    await pressButton(/^Koramangala to Mysore Palace/);
+    await pressButton('To Mysore Palace');
     await waitFor(() => expect(getListedCompanies()).toEqual(['Budget Cabs', 'Premium Cabs']));
     expect(
       await listDocuments('notifications', { userId: rider.id, kind: 'quoteReceived' }),

@@ -81,7 +81,7 @@ describe('Rider Home', () => {
     );
 
     await renderApp({ storedItems: adapters.storage.items, isServerReachable: false });
-    await pressButton(/^Koramangala to Mysore Palace, Confirmed/);
+    await pressButton('Confirmed');
 
     expect(await screen.findByLabelText(/^Pickup code/)).toBeVisible();
   });

@@ -230,7 +230,7 @@ describe('after the trip', () => {
     await pressButton('Submit rating');
 
     await pressButton('History');
-    await pressButton(/^Koramangala to Mysore Palace/);
+    await pressButton('To Mysore Palace');
     await screen.findByText('Your rating');
     expect(screen.queryByRole('button', { name: 'Rate trip' })).toBeNull();
     expect(await readDocument(`operatorProfiles/${operator.id}`)).toMatchObject({

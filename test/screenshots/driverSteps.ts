@@ -12,7 +12,7 @@ export async function openTripList(page: Page): Promise<void> {
 /** From Operator Home, for an operator with one active trip. */
 export async function openOnlyTrip(page: Page): Promise<void> {
   await page.getByRole('radio', { name: /^Trips/ }).click();
-  await page.getByRole('button', { name: /^Koramangala to .*₹/ }).click();
+  await page.getByRole('button', { name: /From Koramangala/ }).click();
 }
 
 export async function submitPickupCode(page: Page, tripId: string, { isCorrect = true } = {}) {

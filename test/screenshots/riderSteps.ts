@@ -30,7 +30,7 @@ export const pressButton = (page: Page, name: string | RegExp): Promise<void> =>
 /** Opens the rider's one active request or trip from Home. */
 export async function openBooking(openApp: ScenarioTools['openApp'], rider: Actor): Promise<Page> {
   const page = await openApp({ user: rider });
-  await pressButton(page, /^Koramangala to Mysore Palace/);
+  await pressButton(page, /From Koramangala.* To Mysore Palace/);
   return page;
 }
 

@@ -36,7 +36,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await page.getByText('Asked to pay more').first().waitFor();
   await capture(page, 'reports');
 
-  await pressButton(/Asked to pay more, The driver asked/);
+  await pressButton(/Asked to pay more The driver asked/);
   await page.getByText('Suresh Gowda').waitFor();
   await capture(page, 'trip');
   await page.getByText('Problem reported').scrollIntoViewIfNeeded();

@@ -52,7 +52,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
     comment: 'On time and drove smoothly. Clean car, with room for both suitcases.',
     createdAt: Date.now(),
   });
-  await pressButton(page, /^Tamarind Trail Cabs.*Reviews$/);
+  await pressButton(page, /^Tamarind Trail Cabs.*reviews$/);
   await captureText(page, 'Recent comments', 'operator');
   await closeSheet(page);
 

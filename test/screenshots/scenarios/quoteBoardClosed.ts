@@ -34,7 +34,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   ]);
   const page = await openBooking(openApp, rider);
   await captureText(page, 'Quotes (2)', 'long-names');
-  await pressButton(page, /^Sri Chamundeshwari.*Reviews$/);
+  await pressButton(page, /^Sri Chamundeshwari.*reviews$/);
   await captureText(page, 'New on Farelane', 'new-operator');
   await closeSheet(page);
   await pressButton(page, /^Accept .* from Sri/);

@@ -21,7 +21,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await pressButton('Profile');
   await capture(page, 'profile');
 
-  await pressButton(/^Edit name and phone/);
+  await pressButton(/Edit name and phone/);
   await capture(page, 'edit');
   await pressButton('Back');
 

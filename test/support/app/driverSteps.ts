@@ -19,7 +19,7 @@ export const listPings = (tripId: string) => listDocuments<LocationPing>(`trips/
 export async function openOperatorTrip(operator: Actor, options: RenderOptions = {}) {
   const app = await renderApp({ user: operator, ...options });
   await chooseOption(/^Trips/);
-  await pressButton(/^Koramangala to Mysore Palace.*₹/);
+  await pressButton('To Mysore Palace');
   return app;
 }
 

@@ -4,7 +4,7 @@ import type { Actor } from '../actors/actors';
 import { renderApp } from './renderApp';
 import { pressButton } from './riderSteps';
 
-export const REQUEST_CARD_NAME = /^Koramangala to Mysore Palace, ₹/;
+export const REQUEST_CARD_NAME = 'To Mysore Palace';
 
 /** Starts the app, and opens the one request of the operator's feed. */
 export async function openOnlyRequest(operator: Actor) {

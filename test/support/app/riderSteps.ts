@@ -10,7 +10,7 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 /** Starts the app, and opens the rider's one active request or trip from Home. */
 export async function openBooking(rider: Actor, options: Parameters<typeof renderApp>[0] = {}) {
   const app = await renderApp({ user: rider, ...options });
-  await pressButton(/^Koramangala to Mysore Palace/);
+  await pressButton('To Mysore Palace');
   return app;
 }
 

@@ -9,7 +9,7 @@ import { EmptyIllustration } from '../illustrations/EmptyIllustration';
 import { Card } from '../ui/Card';
 import { ChipGroup } from '../ui/ChipGroup';
 import { EmptyState } from '../ui/EmptyState';
-import { formatReportLabel, ReportSummary } from './ReportSummary';
+import { ReportSummary } from './ReportSummary';
 
 const statusOptions = [
   { value: 'open', label: 'Open' },
@@ -25,10 +25,7 @@ const ReportCard = memo(function ReportCard({ report }: { report: ProblemReport 
   const navigation = useNavigation();
   const { id: reportId, tripId } = report;
   return (
-    <Card
-      label={formatReportLabel(report)}
-      onPress={() => navigation.navigate('AdminTrip', { tripId, reportId })}
-    >
+    <Card onPress={() => navigation.navigate('AdminTrip', { tripId, reportId })}>
       <ReportSummary report={report} maxLineCount={2} />
     </Card>
   );

@@ -24,19 +24,6 @@ const formatOutcome = ({ refundAmount }: ProblemReport): string =>
     ? `Answered with a ${formatAmount(refundAmount)} refund`
     : 'Answered without a refund';
 
-/** Everything that `ReportSummary` shows, in its order, for a screen reader. */
-export function formatReportLabel(report: ProblemReport): string {
-  const parts = [
-    getReportBadge(report).label,
-    formatDateTime(report.createdAt),
-    reportCategoryLabels[report.category],
-    report.description,
-    report.status === 'resolved' && formatOutcome(report),
-    report.response,
-  ];
-  return parts.filter(Boolean).join(', ');
-}
-
 interface ReportSummaryProps {
   report: ProblemReport;
   /** Truncates the rider's text and the answer, for a list. */

@@ -4,7 +4,6 @@ import {
   formatCount,
   formatDateTime,
   formatDistance,
-  formatRoute,
 } from '@farelane/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
@@ -47,19 +46,10 @@ export const RequestCard = memo(function RequestCard(item: FeedItem) {
     carTypeLabels[request.carType],
     formatCount(request.passengers, 'passenger').replace(' ', '\u00a0'),
   ];
-  const label = [
-    formatRoute(request),
-    formatAmount(request.proposedPrice),
-    pricePerKm,
-    pickupTime,
-    ...facts,
-    ...badges.map((badge) => badge.label),
-  ].join(', ');
 
   return (
     <Card
       variant="outlined"
-      label={label}
       onPress={() => navigation.navigate('RequestDetail', { requestId: request.id })}
     >
       {badges.length > 0 && (

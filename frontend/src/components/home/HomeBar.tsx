@@ -32,8 +32,8 @@ export function HomeBar({ location }: { location: CurrentLocation }) {
   return (
     <FloatingBar
       leading={
-        <Touchable label="Profile" onPress={() => navigation.navigate('Profile')}>
-          <Avatar name={name} />
+        <Touchable onPress={() => navigation.navigate('Profile')}>
+          <Avatar name={name} label="Profile" />
         </Touchable>
       }
       title={`${greeting}, ${getFirstName(name)}`}

@@ -30,7 +30,8 @@ export function TravellerHeader({ trip, traveller }: { trip: Trip; traveller: Pe
             {traveller.name}
           </Text>
           <Text variant="detail" color="secondaryText" numberOfLines={2}>
-            To {destination.label} · {formatCount(trip.passengers, 'passenger')}
+            To {destination.label} ·{' '}
+            {formatCount(trip.passengers, 'passenger').replace(' ', '\u00a0')}
           </Text>
         </Stack>
         <Stack gap="none" align="flex-end" accessible>

@@ -57,14 +57,13 @@ export const QuoteCard = memo(function QuoteCard({
     width / fontScale >= MIN_WIDTH_FOR_DRAWING && listExtraCharges(quote.terms).length <= 1;
   const textColor = isLost ? 'secondaryText' : 'text';
   const { ratingAvg, ratingCount } = operator;
-  const ratingLabel =
-    ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount} ratings)`;
+  const ratingLabel = ratingCount === 0 ? 'New' : `${ratingAvg.toFixed(1)} (${ratingCount})`;
 
   return (
     <Card>
       <Row gap="sm" align="flex-start">
         <Touchable
-          label={`${companyName}, ${ratingLabel}, ${formatReliability(operator)}. Reviews`}
+          label={`${companyName}, ${ratingLabel}, ${formatReliability(operator)}. Ratings and reviews`}
           onPress={() => onOpenOperator(quote)}
           style={styles.operator}
         >

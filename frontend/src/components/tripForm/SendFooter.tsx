@@ -1,10 +1,7 @@
 import { formatAmount, formatDateTime, parseAmount } from '@farelane/domain';
-import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { SendButton } from '../data/SendButton';
-import { Divider } from '../ui/Divider';
 import { FieldMessage } from '../ui/FieldMessage';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -23,9 +20,6 @@ export function SendFooter({ tripForm }: { tripForm: TripFormState }) {
   const sendError = submission.earlierRequest ? undefined : submission.errorMessage;
   return (
     <>
-      <View style={styles.divider}>
-        <Divider />
-      </View>
       <FieldMessage
         error={sendError}
         hint={isOffline ? 'Your draft is kept until you’re back online.' : null}
@@ -66,7 +60,3 @@ export function SendFooter({ tripForm }: { tripForm: TripFormState }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  divider: { marginTop: -spacing.sm, marginHorizontal: -sizes.gutter },
-});

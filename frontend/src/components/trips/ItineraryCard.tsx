@@ -1,10 +1,4 @@
-import {
-  formatAmount,
-  formatDateTime,
-  formatRoute,
-  type Itinerary,
-  type MinorUnits,
-} from '@farelane/domain';
+import { formatDateTime, type Itinerary, type MinorUnits } from '@farelane/domain';
 import type { ComponentProps, ReactNode } from 'react';
 
 import { Badge } from '../ui/Badge';
@@ -23,8 +17,6 @@ interface ItineraryCardProps {
   variant?: ComponentProps<typeof Card>['variant'];
   /** Read-only content under the route. Controls go outside, since the whole card is one button. */
   children?: ReactNode;
-  /** What `children` say, for screen readers, which read only the card's label. */
-  extraLabels?: string[];
 }
 
 /** A request or a trip in a list. */
@@ -36,22 +28,13 @@ export function ItineraryCard({
   onPress,
   variant,
   children,
-  extraLabels = [],
 }: ItineraryCardProps) {
-  const pickupTime = formatDateTime(itinerary.pickupAt);
-  const label = [
-    formatRoute(itinerary),
-    badge.label,
-    pickupTime,
-    formatAmount(amount),
-    ...extraLabels,
-  ].join(', ');
   return (
-    <Card variant={variant} gap="md" label={label} onPress={onPress}>
+    <Card variant={variant} gap="md" onPress={onPress}>
       <Row gap="sm" justify="space-between" canWrap>
         <Badge {...badge} />
         <Text variant="detail" color="secondaryText">
-          {pickupTime}
+          {formatDateTime(itinerary.pickupAt)}
         </Text>
       </Row>
       <RouteSummary route={itinerary} amount={amount} amountCaption={amountCaption} />

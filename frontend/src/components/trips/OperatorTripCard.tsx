@@ -20,7 +20,7 @@ export const OperatorTripCard = memo(function OperatorTripCard({
   variant,
 }: OperatorTripCardProps) {
   const navigation = useNavigation();
-  const { plate, driverName } = trip.vehicle;
+  const { plate } = trip.vehicle;
   const overlappingTrips = useOverlappingTrips(trip);
   const isDoubleBooked =
     isTripActive(trip) && overlappingTrips.some(({ vehicle }) => vehicle.plate === plate);
@@ -31,7 +31,6 @@ export const OperatorTripCard = memo(function OperatorTripCard({
       badge={getTripBadge(trip)}
       amount={trip.fare}
       amountCaption={getPaymentCaption(trip)}
-      extraLabels={[plate, driverName, ...(isDoubleBooked ? ['car booked twice'] : [])]}
       onPress={() => navigation.navigate('OperatorTrip', { tripId: trip.id })}
     >
       <Divider />

@@ -8,13 +8,20 @@ import { Text } from './Text';
 interface AvatarProps {
   name: string | null;
   size?: number;
+  /** Names a button that holds only the avatar. Without it, the avatar is decorative. */
+  label?: string;
 }
 
-export function Avatar({ name, size = sizes.touchTarget }: AvatarProps) {
+export function Avatar({ name, size = sizes.touchTarget, label }: AvatarProps) {
   const styles = useStyles();
   const initials = getInitials(name ?? '');
   return (
-    <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
+    <View
+      role="img"
+      aria-label={label}
+      aria-hidden={!label}
+      style={[styles.circle, { width: size, height: size }]}
+    >
       {initials ? (
         <Text
           variant="section"

@@ -5,14 +5,17 @@ import { createStyles } from '../../hooks/useTheme';
 import { SurfaceContext } from './surfaceContext';
 import { Touchable } from './Touchable';
 
-type CardProps = {
+interface CardProps {
   /** `flat` sits on the background; the others sit on a sheet or a white screen. */
   variant?: 'flat' | 'outlined' | 'inset' | 'tinted';
   gap?: Spacing;
   padding?: Spacing;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
-} & ({ onPress: () => void; label: string } | { onPress?: undefined; label?: undefined });
+  onPress?: () => void;
+  /** Replaces the content as the accessible name of a pressable card. */
+  label?: string;
+}
 
 export function Card({
   variant = 'flat',

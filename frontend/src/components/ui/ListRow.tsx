@@ -35,6 +35,7 @@ export function ListRow({
   hasChevron = Boolean(onPress) && !trailing,
   isDisabled,
 }: ListRowProps) {
+  const label = detail ? `${title}, ${detail}` : title;
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
@@ -57,7 +58,8 @@ export function ListRow({
     <Row gap="sm">
       {onPress ? (
         <Touchable
-          label={detail ? `${title}, ${detail}` : title}
+          // `leading` may show text, such as initials, that `label` lacks.
+          label={leading ? undefined : label}
           onPress={() => onPress()}
           isDisabled={isDisabled}
           style={styles.content}

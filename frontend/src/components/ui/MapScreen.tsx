@@ -107,7 +107,9 @@ export function MapScreen({
           {list ?? <SheetScrollView onContentLayout={measureContent}>{children}</SheetScrollView>}
         </BottomSheet>
       </View>
-      <SheetFooter onLayout={measureFooter}>{footer}</SheetFooter>
+      <SheetFooter onLayout={measureFooter} hasDivider={fittedHeight > restingHeight}>
+        {footer}
+      </SheetFooter>
     </View>
   );
 }

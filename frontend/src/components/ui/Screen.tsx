@@ -57,6 +57,7 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={(footer ? footerHeight : 0) + spacing.xxxl}
             keyboardShouldPersistTaps="handled"
+            tabIndex={0}
             style={styles.fill}
             contentContainerStyle={styles.scrollContent}
           >

@@ -46,10 +46,8 @@ function VisibleSheet({
   const [contentHeight, measureContent] = useMeasuredHeight();
   const [footerHeight, measureFooter] = useMeasuredHeight();
 
-  const height = Math.min(
-    SHEET_HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight,
-    screenHeight - insets.top - spacing.lg,
-  );
+  const fittedHeight = SHEET_HANDLE_HEIGHT + headerHeight + contentHeight + footerHeight;
+  const height = Math.min(fittedHeight, screenHeight - insets.top - spacing.lg);
   const snapPoints = useMemo(() => [height], [height]);
 
   const renderBackdrop = useCallback(
@@ -74,6 +72,8 @@ function VisibleSheet({
     // A native modal confines screen readers to the sheet and receives Android's back button.
     <Modal
       aria-label={title}
+      // Unlike `role`, this stays set while another modal covers the sheet.
+      accessibilityRole="dialog"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -105,7 +105,9 @@ function VisibleSheet({
               />
             </Row>
             <SheetScrollView onContentLayout={measureContent}>{children}</SheetScrollView>
-            <SheetFooter onLayout={measureFooter}>{footer}</SheetFooter>
+            <SheetFooter onLayout={measureFooter} hasDivider={fittedHeight > height}>
+              {footer}
+            </SheetFooter>
           </BottomSheet>
         </SurfaceContext>
       </GestureHandlerRootView>

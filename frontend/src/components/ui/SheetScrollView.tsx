@@ -54,6 +54,7 @@ export function SheetScrollView({ onContentLayout, children }: SheetScrollViewPr
     <BottomSheetScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       scrollEventsHandlersHook={useScrollHandlers}
       onLayout={scrollToFocusedInput}
     >

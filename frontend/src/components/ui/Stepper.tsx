@@ -68,5 +68,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   box: { minHeight: sizes.control, padding: 6, paddingLeft: spacing.lg, borderRadius: radii.field },
-  value: { minWidth: spacing.xxxl },
+  value: { minWidth: spacing.xxxl, paddingHorizontal: spacing.xs },
 });

@@ -2,12 +2,13 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { opacities } from '../../constants/theme';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
-  label: string;
+  /** Must contain the visible text, in order. Without it, screen readers read the content. */
+  label?: string;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a required accessible name, and pressed and disabled feedback. */
+/** The base of every control: an accessible name, and pressed and disabled feedback. */
 export function Touchable({ label, isDisabled, style, ...pressableProps }: TouchableProps) {
   return (
     <Pressable

@@ -1,5 +1,6 @@
 import { formatPhone } from '@farelane/domain';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { OperatorProfileCard } from '../../components/account/OperatorProfileCard';
 import { RiderProfileRows } from '../../components/account/RiderProfileRows';
@@ -22,10 +23,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <StackScreen title="Profile" gap="lg">
-      <Card
-        label={`Edit name and phone, ${name}, ${formatPhone(phone)}`}
-        onPress={() => navigation.navigate('EditProfile')}
-      >
+      <Card onPress={() => navigation.navigate('EditProfile')}>
         <Row>
           <Avatar name={name} size={64} />
           <Stack gap="xs" isFlexible>
@@ -34,7 +32,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
               {formatPhone(phone)}
             </Text>
           </Stack>
-          <IconCircle icon="create-outline" />
+          <View role="img" aria-label="Edit name and phone">
+            <IconCircle icon="create-outline" />
+          </View>
         </Row>
       </Card>
       {role === 'rider' ? <RiderProfileRows /> : <OperatorProfileCard />}
