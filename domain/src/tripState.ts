@@ -73,9 +73,6 @@ export function getPickupCodeEntry(trip: Trip, now: EpochMs): PickupCodeEntry {
   return { state: 'open', triesLeft: limits.maxPickupCodeTries - trip.wrongCodeCount };
 }
 
-export const isPaymentWindowOpen = (trip: Trip, now: EpochMs): boolean =>
-  trip.status === 'awaitingPayment' && now < trip.paymentDueAt;
-
 export const canRateTrip = (trip: Trip, now: EpochMs): boolean =>
   trip.status === 'completed' &&
   trip.ratingStars === null &&
