@@ -143,7 +143,7 @@ describe('with permission denied', () => {
     await openList();
     await screen.findByText('New quote');
 
-    await pressButton('Enable in settings');
+    await pressButton('Open settings');
 
     expect(adapters.system.openSettings).toHaveBeenCalledTimes(1);
   });

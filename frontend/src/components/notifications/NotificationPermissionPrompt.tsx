@@ -31,7 +31,7 @@ export function NotificationPermissionPrompt({ onDismiss }: { onDismiss?: () => 
       icon="notifications-off-outline"
       title="Notifications are off"
       detail={`Enable them to ${benefit}.`}
-      action={{ label: 'Enable in settings', onPress: () => void system.openSettings() }}
+      action={{ label: 'Open settings', onPress: () => void system.openSettings() }}
       onDismiss={onDismiss}
     />
   );

@@ -46,7 +46,7 @@ export function EndedTrip({ trip }: { trip: Trip }) {
       </Stack>
       {trip.cancellation?.note ? (
         <Card>
-          <InfoRow icon="chatbubble-outline" title="Reason" detail={trip.cancellation.note} />
+          <InfoRow icon="chatbox-outline" title="Reason" detail={trip.cancellation.note} />
         </Card>
       ) : null}
       {trip.paymentRef !== null && <EarningsCard trip={trip} />}

@@ -36,7 +36,7 @@ export function TripDetails({ trip, variant, hasFare = false }: TripDetailsProps
         amountCaption={getPaymentCaption(trip)}
       />
       <Divider />
-      {trip.note ? <InfoRow icon="chatbubble-outline" title={`“${trip.note}”`} /> : null}
+      {trip.note ? <InfoRow icon="chatbox-outline" title={`“${trip.note}”`} /> : null}
       <InfoRow
         icon="calendar-outline"
         title={formatDateTime(trip.pickupAt)}

@@ -61,7 +61,7 @@ function describeCharges(terms: QuoteTerms): TermDescription[] {
     ];
   }
   return formatExtraCharges(terms).map((title) => ({
-    icon: 'cash-outline',
+    icon: 'add-circle-outline',
     iconColor: 'warning',
     title,
     detail: 'Paid on the road, on top of the fare',

@@ -34,7 +34,7 @@ export function EndedTrip({ trip }: { trip: Trip }) {
     <TripMapLayout trip={trip} footer={<EndedTripActions trip={trip} />}>
       {cancellation?.note ? (
         <Card variant="inset">
-          <InfoRow icon="chatbox-outline" title="The reason given" detail={cancellation.note} />
+          <InfoRow icon="chatbox-outline" title="Reason" detail={cancellation.note} />
         </Card>
       ) : null}
       {refund && (

@@ -17,7 +17,7 @@ export function AdminTripScreen({ route: { params } }: ScreenProps<'AdminTrip'>)
     <DocumentScreen
       source={getAnyTripSource(params.tripId)}
       title="Trip"
-      missingTitle="Trip not found"
+      missingTitle="We can’t find this trip"
     >
       {(trip) => (
         <StackScreen

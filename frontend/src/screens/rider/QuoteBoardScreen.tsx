@@ -8,7 +8,7 @@ export function QuoteBoardScreen({ route }: ScreenProps<'QuoteBoard'>) {
     <DocumentScreen
       source={getRequestSource(route.params.requestId)}
       title="Quotes"
-      missingTitle="This request is gone"
+      missingTitle="We can’t find this request"
     >
       {(request) => <QuoteBoard request={request} />}
     </DocumentScreen>

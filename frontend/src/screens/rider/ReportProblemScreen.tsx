@@ -37,7 +37,7 @@ const draftSchema = z.object({ category: z.string().nullable(), description: z.s
 const iconByCategory: Record<(typeof riderReportCategories)[number], IconName> = {
   safety: 'shield-outline',
   wrongVehicle: 'car-outline',
-  extraCharge: 'cash-outline',
+  extraCharge: 'wallet-outline',
   absenceDispute: 'location-outline',
   other: 'chatbox-outline',
 };
