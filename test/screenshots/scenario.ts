@@ -15,7 +15,7 @@ export const VARIANTS = [
   // Last, so that the scenario continues in it.
   { name: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, fontScale: 1 },
 ] as const;
-export type Variant = (typeof VARIANTS)[number];
+type Variant = (typeof VARIANTS)[number];
 
 /** Longer than any transition or sheet animation. */
 const ANIMATION_TIMEOUT_MS = 600;

@@ -23,7 +23,7 @@ const STAGES = [
   'inProgress',
   'completed',
 ] as const;
-export type BookingStage = (typeof STAGES)[number];
+type BookingStage = (typeof STAGES)[number];
 
 interface BookingOptions {
   rider?: Actor;

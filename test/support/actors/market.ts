@@ -18,7 +18,7 @@ import { type Actor, createOperator } from './actors';
 import { createBooking } from './bookings';
 import { patchDocument, writeDocument } from './database';
 
-export interface AreaOperator extends Actor {
+interface AreaOperator extends Actor {
   /** The centre of the service area. */
   base: Place;
 }
