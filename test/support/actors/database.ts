@@ -30,9 +30,13 @@ export async function listDocuments<Model = DocumentData>(
   path: string,
   filter: DocumentData = {},
 ): Promise<Model[]> {
-  const constraints = Object.entries(filter).map(([field, value]) => where(field, '==', value));
+  // Only the first field is queried, so that a test's own reads need no composite index.
+  const conditions = Object.entries(filter);
+  const constraints = conditions.slice(0, 1).map(([field, value]) => where(field, '==', value));
   const snapshot = await getDocs(query(collection(getOwnerFirestore(), path), ...constraints));
-  return snapshot.docs.map((document) => document.data() as Model);
+  return snapshot.docs
+    .filter((document) => conditions.every(([field, value]) => document.get(field) === value))
+    .map((document) => document.data() as Model);
 }
 
 export const writeDocument = (path: string, data: DocumentData): Promise<void> =>

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { assertIndexesDeclared } from '../emulators/indexUsage';
 import { openTestBackend, type TestBackend } from './openTestBackend';
 
 export type { TestBackend } from './openTestBackend';
@@ -14,7 +15,10 @@ beforeAll(() => {
   }
 });
 
-afterAll(() => Promise.all(openBackends.map((backend) => backend.close())));
+afterAll(async () => {
+  await Promise.all(openBackends.map((backend) => backend.close()));
+  for (const { projectId } of openBackends) await assertIndexesDeclared(projectId);
+});
 
 /** An empty, isolated backend that logs nothing and closes after the test file's last test. */
 export function createTestBackend(): TestBackend {

@@ -3,8 +3,9 @@ import { spawnSync } from 'node:child_process';
 import path from 'node:path';
 
 import { startProcess } from '../../../dev/runner/childProcess';
-import { ROOT_DIRECTORY } from '../../../dev/runner/constants';
+import { PROJECT_ID, ROOT_DIRECTORY } from '../../../dev/runner/constants';
 import { runScript } from '../../../dev/runner/lifecycle';
+import { assertIndexesDeclared } from './indexUsage';
 import { startTestEnvironment, type EnvironmentLevel } from './startTestEnvironment';
 
 const JEST_CLI_PATH = path.join(ROOT_DIRECTORY, 'node_modules/jest/bin/jest.js');
@@ -37,7 +38,14 @@ runScript(async (lifecycle) => {
     console.error(`Starting the test environment (${level})...`);
     await startTestEnvironment(lifecycle, level);
   }
-  return startProcess(lifecycle, process.execPath, [JEST_CLI_PATH, ...jestArguments], {
-    stdio: 'inherit',
-  }).exitCode;
+  const exitCode = await startProcess(
+    lifecycle,
+    process.execPath,
+    [JEST_CLI_PATH, ...jestArguments],
+    {
+      stdio: 'inherit',
+    },
+  ).exitCode;
+  if (level) await assertIndexesDeclared(PROJECT_ID);
+  return exitCode;
 });
