@@ -4,6 +4,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { type Actor, createRider } from '../support/actors/actors';
 import { listDocuments, readDocument } from '../support/actors/database';
 import { HOME, storeEndedTrip, storeSavedPlaces } from '../support/actors/planning';
+import { dropNextReply } from '../support/app/dropNextReply';
 import { choosePlace, chooseTime, openTripForm } from '../support/app/planTrip';
 import { renderApp } from '../support/app/renderApp';
 import { pressButton } from '../support/app/riderSteps';
@@ -35,16 +36,8 @@ async function sendRequest() {
   return { request, details };
 }
 
-/** The server carries out the next createRequest, but the phone never hears of it. */
 async function sendAndLoseReply() {
-  const realFetch = globalThis.fetch;
-  const fetchSpy = jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
-    const response = await realFetch(url, options);
-    if (!String(options?.body).includes('createRequest')) return response;
-    fetchSpy.mockRestore();
-    throw new TypeError('Network request failed');
-  });
-  await pressButton('Send request');
+  await Promise.all([dropNextReply('createRequest'), pressButton('Send request')]);
   await screen.findByText('Your request was sent');
 }
 
