@@ -17,9 +17,6 @@ type RenderOptions = NonNullable<Parameters<typeof createTestAdapters>[0]> & {
   isServerReachable?: boolean;
 };
 
-// A link outlives its app, so that the SDK's last request, which ends its listeners, gets through.
-// The emulator would otherwise run their queries again after every later write.
-const openLinks: { close: () => void }[] = [];
 let closeRunningApp: (() => Promise<void>) | undefined;
 
 /** Ends the app as the system would. Only `adapters.storage.items` survives. */
@@ -33,10 +30,7 @@ export async function killApp(): Promise<void> {
 setLogLevel('silent');
 
 afterEach(killApp);
-afterAll(async () => {
-  await closeClients();
-  openLinks.forEach((link) => link.close());
-});
+afterAll(closeClients);
 
 /** Renders the whole app against the emulators. One app runs at a time; other users are actors. */
 export async function renderApp({
@@ -55,8 +49,10 @@ export async function renderApp({
     // The stored sign-in is keyed by the app's name, so a restart must reuse it.
     { authPersistence: getReactNativePersistence(adapters.storage), appName: 'appUnderTest' },
   );
-  openLinks.push(...links);
-  closeRunningApp = () => closeClient(client);
+  closeRunningApp = async () => {
+    await closeClient(client);
+    await Promise.all(links.map((link) => link.close()));
+  };
   if (user) await signInAs(client, user.id);
 
   const addNetworkListener = jest.mocked(NetInfo.addEventListener).mockClear();
