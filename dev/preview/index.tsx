@@ -1,5 +1,4 @@
 import '@expo/metro-runtime';
-import './preview.css';
 
 import { registerRootComponent } from 'expo';
 import { browserSessionPersistence } from 'firebase/auth';
@@ -7,6 +6,11 @@ import { browserSessionPersistence } from 'firebase/auth';
 import { App } from '../../frontend/src/App';
 import { connectToEmulators } from '../adapters/connectToEmulators';
 import { previewAdapters } from './adapters/previewAdapters';
+import { addSwitchStyle } from './addSwitchStyle';
+import { followFontScale } from './followFontScale';
+
+addSwitchStyle();
+followFontScale();
 
 // Session persistence gives each tab its own account, so a rider and an operator can run side by side.
 const backend = connectToEmulators(window.location.hostname, browserSessionPersistence);

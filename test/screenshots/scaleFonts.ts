@@ -1,11 +1,16 @@
 import type { Page } from 'playwright-core';
 
-/**
- * Enlarges text as a phone's font scale does, up to each text's `maxFontSizeMultiplier`.
- * `useWindowDimensions().fontScale` stays 1 in a browser, so layouts that read it do not adapt.
- */
-export function scaleFonts(page: Page, fontScale: number): Promise<void> {
-  return page.evaluate((scale) => {
+/** Enlarges text as a phone's font scale does, up to each text's `maxFontSizeMultiplier`. */
+export async function scaleFonts(page: Page, fontScale: number): Promise<void> {
+  await page.evaluate(async (scale) => {
+    document.documentElement.dataset.fontScale = String(scale);
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+    // The layouts that depend on the scale or the viewport render first, with their new text.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  }, fontScale);
+
+  await page.evaluate((scale) => {
     for (const animation of document.getAnimations()) {
       if (animation.id === 'fontScale') animation.cancel();
     }

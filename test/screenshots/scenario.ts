@@ -37,8 +37,6 @@ export async function takeScreenshot(
   // A render that reads the new scheme before the next frame suppresses its change event.
   await page.evaluate('new Promise(requestAnimationFrame)');
   await page.setViewportSize(variant.viewport);
-  // A resize renders in the next frame, and its new text must be scaled too.
-  await page.evaluate('new Promise(requestAnimationFrame)');
   await scaleFonts(page, variant.fontScale);
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
   await page.screenshot({ path: filePath, caret: 'hide' });

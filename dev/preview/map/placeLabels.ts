@@ -54,8 +54,8 @@ const LOCALITIES: PlaceRow[] = [
 const LOCALITY_MIN_ZOOM = 10;
 const CHARACTER_WIDTH = 6.6;
 const LABEL_HEIGHT = 18;
-/** Distances below a place at which its name may stand: clear of a pin, a dot, then a halo. */
-const LABEL_OFFSETS_Y = [12, 26, 40];
+/** A name stands below its place, where the pin picker's pin leaves it readable. */
+const LABEL_OFFSET_Y = 12;
 
 /** A rectangle on the screen, by its centre. */
 export type Box = Point & Size;
@@ -80,19 +80,10 @@ export function getPlaceLabels(projection: Projection, obstacles: Box[]) {
 
   for (const [name, lat, lng] of rows) {
     const { x, y } = projection.toScreenPoint({ lat, lng });
-    const isUnderObstacle = obstacles.some((box) =>
-      isOverlapping(box, { x, y, width: 0, height: 0 }),
-    );
-    const label = LABEL_OFFSETS_Y.slice(0, isUnderObstacle ? undefined : 1)
-      .map((offset) => ({
-        name,
-        x,
-        y: y + offset,
-        width: getTextWidth(name),
-        height: LABEL_HEIGHT,
-      }))
-      .find(isClear);
-    if (label) labels.push(label);
+    const marker = obstacles.find((box) => Math.hypot(box.x - x, box.y - y) < LABEL_OFFSET_Y);
+    const labelY = marker ? marker.y + (marker.height + LABEL_HEIGHT) / 2 + 1 : y + LABEL_OFFSET_Y;
+    const label = { name, x, y: labelY, width: getTextWidth(name), height: LABEL_HEIGHT };
+    if (isClear(label)) labels.push(label);
   }
   return labels;
 }

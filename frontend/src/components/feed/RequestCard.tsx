@@ -8,6 +8,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { RouteSummary } from '../trips/RouteSummary';
 import type { StatusBadge } from '../trips/statusBadges';
@@ -37,6 +38,7 @@ function listBadges({ request, quotedPrice, isReturnLeg }: FeedItem): StatusBadg
 
 export const RequestCard = memo(function RequestCard(item: FeedItem) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { request } = item;
   const badges = listBadges(item);
   const pickupTime = formatDateTime(request.pickupAt);
@@ -73,7 +75,7 @@ export const RequestCard = memo(function RequestCard(item: FeedItem) {
             {facts.join(' · ')}
           </Text>
         </Stack>
-        <CarIllustration carType={request.carType} width={76} />
+        {!isLargeText && <CarIllustration carType={request.carType} width={76} />}
       </Row>
     </Card>
   );

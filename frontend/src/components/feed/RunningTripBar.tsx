@@ -21,7 +21,13 @@ export function RunningTripBar({ trip }: { trip: Trip }) {
       style={styles.bar}
     >
       <Icon name={icon} color="onPrimary" />
-      <Text variant="label" color="onPrimary" numberOfLines={1} isFlexible>
+      <Text
+        variant="label"
+        color="onPrimary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        isFlexible
+      >
         {text}
       </Text>
       <Icon name="chevron-forward" size={18} color="onPrimary" />

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { CurrentLocation } from '../../hooks/useCurrentLocation';
 import { useIsCompactWidth } from '../../hooks/useIsCompactWidth';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServerNow } from '../../hooks/useServerTime';
 import { useUser } from '../../hooks/useUser';
 import { NotificationBell } from '../notifications/NotificationBell';
@@ -28,7 +29,8 @@ export function HomeBar({ location }: { location: CurrentLocation }) {
   const { name } = useUser();
   const now = useServerNow(MINUTE_MS);
   const isCompact = useIsCompactWidth();
-  const greeting = isCompact ? 'Hi' : getGreeting(now);
+  const isLargeText = useIsLargeText();
+  const greeting = isCompact || isLargeText ? 'Hi' : getGreeting(now);
   return (
     <FloatingBar
       leading={

@@ -19,11 +19,11 @@ const ASPECT_RATIO = 390 / 420;
 export function WelcomeIllustration() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { width, height: windowHeight } = useWindowDimensions();
+  const { width, height: windowHeight, fontScale } = useWindowDimensions();
   const drawingHeight = width / ASPECT_RATIO;
   const height = Math.min(
     drawingHeight + insets.top,
-    Math.max(MIN_HEIGHT + insets.top, windowHeight - FORM_HEIGHT),
+    Math.max(MIN_HEIGHT + insets.top, windowHeight - FORM_HEIGHT * fontScale),
   );
   // A short screen crops the sky first, then the road, so the wordmark never covers a bubble.
   const drawingTop = Math.max(

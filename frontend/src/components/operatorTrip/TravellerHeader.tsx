@@ -7,6 +7,7 @@ import {
   type Trip,
 } from '@farelane/domain';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getPaymentCaption } from '../trips/statusBadges';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -17,6 +18,7 @@ import { Text } from '../ui/Text';
 
 /** Who rides and for what fare, with the two things that a driver needs at hand. */
 export function TravellerHeader({ trip, traveller }: { trip: Trip; traveller: Person }) {
+  const isLargeText = useIsLargeText();
   const { dropoff } = trip.contact ?? trip;
   // During the stay, the driver's next stop is where the traveller was dropped off.
   const nextStop = getTripStage(trip) === 'stay' ? dropoff : getTripTarget(trip);
@@ -24,7 +26,7 @@ export function TravellerHeader({ trip, traveller }: { trip: Trip; traveller: Pe
   return (
     <>
       <Row>
-        <Avatar name={traveller.name} />
+        {!isLargeText && <Avatar name={traveller.name} />}
         <Stack gap="none" isFlexible>
           <Text variant="bodyStrong" numberOfLines={2}>
             {traveller.name}

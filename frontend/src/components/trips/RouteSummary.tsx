@@ -1,7 +1,8 @@
 import { formatAmount, type MinorUnits } from '@farelane/domain';
 import { View } from 'react-native';
 
-import { radii, type TextVariant } from '../../constants/theme';
+import { radii, spacing, type TextVariant } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Row } from '../ui/Row';
 import { Stack } from '../ui/Stack';
@@ -22,9 +23,11 @@ export function RouteSummary({
   amountVariant = 'section',
 }: RouteSummaryProps) {
   const styles = useStyles();
+  // Beside the amount, large text would break a place name in the middle of a word.
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="md" align="flex-start">
-      <Stack gap="none" isFlexible>
+    <Stack gap="md" style={isLargeText ? null : styles.row}>
+      <Stack gap="none" isFlexible={!isLargeText}>
         {(['pickup', 'dropoff'] as const).map((end) => (
           <Row key={end} gap="md" align="stretch">
             <View style={styles.rail}>
@@ -49,7 +52,11 @@ export function RouteSummary({
         ))}
       </Stack>
       {amount === undefined ? null : (
-        <Stack align="flex-end" gap={amountVariant === 'section' ? 'sm' : 'xs'}>
+        <Stack
+          align="flex-end"
+          gap={amountVariant === 'section' ? 'sm' : 'xs'}
+          style={isLargeText ? styles.amountRow : null}
+        >
           <Text variant={amountVariant} isTabular>
             {formatAmount(amount)}
           </Text>
@@ -58,13 +65,20 @@ export function RouteSummary({
           </Text>
         </Stack>
       )}
-    </Row>
+    </Stack>
   );
 }
 
 const MARKER_SIZE = 10;
 
 const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  amountRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.md,
+  },
   rail: { width: MARKER_SIZE, alignItems: 'center', paddingTop: 6 },
   pickup: {
     width: MARKER_SIZE,

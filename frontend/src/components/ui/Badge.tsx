@@ -32,6 +32,7 @@ export function Badge({ label, tone = 'neutral', icon, isFloating = false }: Bad
           variant={isFloating ? 'label' : 'caption'}
           color={foreground}
           isTabular
+          maxFontSizeMultiplier={isFloating ? 1.4 : 2}
           style={styles.label}
         >
           {label}

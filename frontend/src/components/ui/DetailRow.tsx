@@ -17,7 +17,7 @@ export function DetailRow({ label, value, valueColor, isTotal = false }: DetailR
       <Text
         variant={isTotal ? 'bodyStrong' : 'body'}
         color={isTotal ? 'text' : 'secondaryText'}
-        style={styles.label}
+        isFlexible
       >
         {label}
       </Text>
@@ -25,7 +25,7 @@ export function DetailRow({ label, value, valueColor, isTotal = false }: DetailR
         variant={isTotal ? 'section' : 'bodyStrong'}
         color={valueColor}
         align="right"
-        isFlexible
+        style={styles.value}
       >
         {value}
       </Text>
@@ -33,4 +33,4 @@ export function DetailRow({ label, value, valueColor, isTotal = false }: DetailR
   );
 }
 
-const styles = StyleSheet.create({ label: { maxWidth: '60%' } });
+const styles = StyleSheet.create({ value: { maxWidth: '60%' } });

@@ -27,6 +27,7 @@ export function ProgressSteps({ steps, currentIndex }: ProgressStepsProps) {
             variant="caption"
             color={index === currentIndex ? 'primary' : 'secondaryText'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
             adjustsFontSizeToFit
           >
             {step}

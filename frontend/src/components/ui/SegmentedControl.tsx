@@ -42,7 +42,13 @@ export function SegmentedControl<Value extends string | number>({
           >
             <View style={[styles.thumb, isSelected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
-              <Text variant="label" color={color} align="center" style={styles.label}>
+              <Text
+                variant="label"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={1.5}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
             </View>

@@ -3,9 +3,9 @@ import { formatPhone, limits } from '@farelane/domain';
 import { ResendButton } from '../../components/auth/ResendButton';
 import { SendButton } from '../../components/data/SendButton';
 import { StackScreen } from '../../components/data/StackScreen';
-import { Button } from '../../components/ui/Button';
 import { CodeInput } from '../../components/ui/CodeInput';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
+import { IconButton } from '../../components/ui/IconButton';
 import { ListGroup } from '../../components/ui/ListGroup';
 import { ListRow } from '../../components/ui/ListRow';
 import { useCodeEntry } from '../../hooks/useCodeEntry';
@@ -63,10 +63,9 @@ function ChallengeView({ navigation, route: { params: challenge } }: ScreenProps
           title={isPhone ? formatPhone(identifier.value) : identifier.value}
           detail={isPhone ? 'Code sent by text' : 'Code sent by email'}
           trailing={
-            <Button
-              label="Change"
-              accessibilityLabel={isPhone ? 'Change number' : 'Change email'}
-              variant="text"
+            <IconButton
+              icon="create-outline"
+              label={isPhone ? 'Change number' : 'Change email'}
               onPress={navigation.goBack}
             />
           }
