@@ -87,7 +87,9 @@ describe('comparing quotes', () => {
     await createBidder(requestId, { companyName: 'Budget Cabs' });
     await app.setAirplaneMode(false);
 
-    expect(await screen.findByText('Budget Cabs')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: 'Accept ₹2,900 from Budget Cabs' }),
+    ).toBeOnTheScreen();
   });
 
   test('announces a new quote', async () => {
@@ -97,7 +99,7 @@ describe('comparing quotes', () => {
 
     await createBidder(requestId, { companyName: 'Budget Cabs' });
 
-    await screen.findByText('Budget Cabs');
+    await screen.findByRole('button', { name: 'Accept ₹2,900 from Budget Cabs' });
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
       'New quote: ₹2,900 from Budget Cabs',
     );
