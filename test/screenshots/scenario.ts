@@ -34,8 +34,6 @@ export async function takeScreenshot(
   filePath: string,
 ): Promise<void> {
   await page.emulateMedia({ colorScheme: variant.colorScheme });
-  // A render that reads the new scheme before the next frame suppresses its change event.
-  await page.evaluate('new Promise(requestAnimationFrame)');
   await page.setViewportSize(variant.viewport);
   await scaleFonts(page, variant.fontScale);
   await page.waitForTimeout(ANIMATION_TIMEOUT_MS);

@@ -14,6 +14,13 @@ export interface PreviewOptions {
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 const AUTH_STORAGE_KEY = 'firebase:authUser:demo-api-key:[DEFAULT]';
 
+/** In Chromium, a read of `matches` just after a change suppresses that list's change event. */
+const MATCH_MEDIA_SCRIPT = `{
+  const createList = window.matchMedia.bind(window);
+  window.matchMedia = (query) =>
+    Object.defineProperty(createList(query), 'matches', { get: () => createList(query).matches });
+}`;
+
 /** Opens the browser preview as a phone of its own. */
 export async function openPreview(
   browser: Browser,
@@ -25,6 +32,7 @@ export async function openPreview(
   context.on('request', (request) => sessions.recordRequest(request.url()));
   context.on('close', () => void sessions.endSessions());
   const page = await context.newPage();
+  await page.addInitScript(MATCH_MEDIA_SCRIPT);
   if (user) {
     const storedUser = JSON.stringify(user.client.auth.currentUser?.toJSON());
     await page.addInitScript(([key, value]) => sessionStorage.setItem(key, value), [

@@ -38,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
               playSelectionHaptic();
               onChange(option.value);
             }}
-            style={styles.segment}
+            style={[styles.segment, options.length > 2 ? styles.fittedWidth : styles.equalWidth]}
           >
             <View style={[styles.thumb, isSelected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={16} color={color} />}
@@ -66,7 +66,9 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: isDark ? colors.surface : colors.border,
   },
   inset: { backgroundColor: colors.inset },
-  segment: { flex: 1, minHeight: sizes.touchTarget, padding: spacing.xs },
+  segment: { minHeight: sizes.touchTarget, padding: spacing.xs },
+  equalWidth: { flex: 1 },
+  fittedWidth: { flexGrow: 1, flexShrink: 1 },
   thumb: {
     flexGrow: 1,
     flexDirection: 'row',

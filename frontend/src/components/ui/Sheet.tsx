@@ -72,8 +72,6 @@ function VisibleSheet({
     // A native modal confines screen readers to the sheet and receives Android's back button.
     <Modal
       aria-label={title}
-      // Unlike `role`, this stays set while another modal covers the sheet.
-      accessibilityRole="dialog"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
