@@ -19,7 +19,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   const page = await openApp({ user: operator });
   const press = (name: string | RegExp) => page.getByRole('button', { name }).last().click();
 
-  await press(/^Koramangala to/);
+  await press(/From Koramangala/);
   await page.getByText('Your quote').waitFor();
   await capture(page, 'pending');
 
@@ -31,7 +31,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
 
   await press('Back');
   await saveFleet(operator, [AMAZE, DZIRE, INNOVA], ['Ravi', 'ಸುರೇಶ್ ಗೌಡ']);
-  await press(/^Koramangala to/);
+  await press(/From Koramangala/);
   await page.getByRole('radio', { name: '₹2,900' }).click();
   await capture(page, 'form');
 

@@ -36,7 +36,7 @@ export const scenario: Scenario = async ({ openApp, capture }) => {
   await press('See open requests');
 
   const repeatedRequest = await writeOpenRequest(operator, { previousRequestId: request.id });
-  await press(/^Koramangala to/);
+  await press(/From Koramangala/);
   await captureWhenShown('Repeat quote', 'repeat');
   await patchDocument(`requests/${repeatedRequest.id}`, { status: 'booked' });
   await captureWhenShown('This request has closed', 'unreadable');
