@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Chip } from './Chip';
 import { Row } from './Row';
 
@@ -17,8 +18,9 @@ export function ChipGroup<Value extends string | number>({
   onChange,
   canWrap,
 }: ChipGroupProps<Value>) {
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm" canWrap={canWrap} role="radiogroup" aria-label={label}>
+    <Row gap="sm" canWrap={canWrap || isLargeText} role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.label}
