@@ -68,6 +68,7 @@ async function captureAbsenceDispute({ openApp, capture }: ScenarioTools): Promi
   await page.getByText('In review').waitFor();
   const [report] = await listDocuments<ProblemReport>('reports', { tripId });
   if (!report) throw new Error(`Trip ${tripId} has no report`);
+  if (!report) throw new Error(`Trip ${tripId} has no report`);
   const admin = await createAdmin();
   await admin.run('resolveReport', {
     reportId: report.id,
