@@ -40,13 +40,13 @@ test('uploads the buffer in time order', async () => {
   expect(listBufferedTimes()).toEqual([]);
 });
 
-test('keeps a ping, and holds back the next, until the server acknowledges it', async () => {
+test('keeps each ping, sent once, until the server acknowledges it', async () => {
   const listWrittenTimes = await startUploader(jest.fn(() => new Promise(() => {})));
 
   bufferPingsAt(10, 20);
   await flushPromises();
 
-  expect(listWrittenTimes()).toEqual([10]);
+  expect(listWrittenTimes()).toEqual([10, 20]);
   expect(listBufferedTimes()).toEqual([10, 20]);
 });
 
@@ -102,7 +102,9 @@ test('waitForPingUpload rejects as unavailable when the upload stalls', async ()
 test('waitForPingUpload outlasts a slow upload that makes progress', async () => {
   bufferPingsAt(10, 20, 30);
   const upload = waitForPingUpload();
-  await startUploader(jest.fn(() => new Promise((resolve) => setTimeout(resolve, 20 * SECOND_MS))));
+  await startUploader(
+    jest.fn(({ at }) => new Promise((resolve) => setTimeout(resolve, 2 * at * SECOND_MS))),
+  );
 
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 

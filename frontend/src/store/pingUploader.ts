@@ -6,14 +6,12 @@ import { getBufferedPings, removeBufferedPing, usePingBuffer } from './pingBuffe
 
 const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 
-/** Uploads the buffer one ping at a time, oldest first. Returns the function that stops it. */
+/**
+ * Uploads each buffered ping, oldest first. Firestore commits a client's writes in the order of
+ * their calls, so none waits for the reply to the one before. Returns the function that stops it.
+ */
 export function startPingUploader(writePing: (ping: LocationPing) => Promise<void>): () => void {
-  let isUploading = false;
-  let isStopped = false;
-
-  function getNextPing(): LocationPing | undefined {
-    return isStopped || useConnectionStore.getState().isOffline ? undefined : getBufferedPings()[0];
-  }
+  const pendingPings = new Set<LocationPing>();
 
   /** Whether the server gave a final answer. The rules would refuse a refused ping again. */
   async function sendPing(ping: LocationPing): Promise<boolean> {
@@ -25,24 +23,26 @@ export function startPingUploader(writePing: (ping: LocationPing) => Promise<voi
     }
   }
 
-  async function uploadPings(): Promise<void> {
-    if (isUploading) return;
-    isUploading = true;
-    let ping = getNextPing();
-    while (ping && (await sendPing(ping))) {
-      removeBufferedPing(ping);
-      ping = getNextPing();
+  async function uploadPing(ping: LocationPing): Promise<void> {
+    pendingPings.add(ping);
+    const isAnswered = await sendPing(ping);
+    pendingPings.delete(ping);
+    if (isAnswered) removeBufferedPing(ping);
+  }
+
+  function uploadPings(): void {
+    if (useConnectionStore.getState().isOffline) return;
+    for (const ping of getBufferedPings()) {
+      if (!pendingPings.has(ping)) void uploadPing(ping);
     }
-    isUploading = false;
   }
 
   // No timer drives a retry, since timers pause behind a navigation app; the next ping does.
-  const unsubscribeFromBuffer = usePingBuffer.subscribe(() => void uploadPings());
-  const unsubscribeFromConnection = useConnectionStore.subscribe(() => void uploadPings());
-  void uploadPings();
+  const unsubscribeFromBuffer = usePingBuffer.subscribe(uploadPings);
+  const unsubscribeFromConnection = useConnectionStore.subscribe(uploadPings);
+  uploadPings();
 
   return () => {
-    isStopped = true;
     unsubscribeFromBuffer();
     unsubscribeFromConnection();
   };
