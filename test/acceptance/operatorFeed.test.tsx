@@ -9,12 +9,8 @@ import {
   writeOpenRequest,
   writeTrip,
 } from '../support/actors/market';
-import {
-  fillField,
-  openFromMenu,
-  REQUEST_CARD_NAME,
-  selectOption,
-} from '../support/app/marketSteps';
+import { openFromMenu, REQUEST_CARD_NAME } from '../support/app/marketSteps';
+import { chooseOption, fillField } from '../support/app/screenSteps';
 import { renderApp } from '../support/app/renderApp';
 import { pressButton } from '../support/app/riderSteps';
 
@@ -86,7 +82,7 @@ describe('the feed', () => {
     expect(getListedDropoffs()[2]).toBe('Hassan');
 
     await pressButton(/^Sort by/);
-    await selectOption('Best per km');
+    await chooseOption('Best per km');
 
     await waitFor(() => expect(getListedDropoffs()[0]).toBe('Hassan'));
   });
@@ -98,7 +94,7 @@ describe('the feed', () => {
     await openFeedOfThree();
 
     await pressButton(filterName);
-    await selectOption(optionName);
+    await chooseOption(optionName);
 
     await waitFor(() => expect(getListedDropoffs()).toEqual(['Hassan']));
   });
@@ -206,7 +202,7 @@ describe('the fleet', () => {
   test('an added driver is listed', async () => {
     await openFleetWithOneCar();
 
-    await selectOption('Drivers');
+    await chooseOption('Drivers');
     await pressButton('Add driver');
     await fillField('Driver’s name', 'ಆಶಾ');
     await fillField('Driver’s mobile', '09100000055');

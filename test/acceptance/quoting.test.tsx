@@ -14,12 +14,8 @@ import {
   writeOpenRequest,
   writeTrip,
 } from '../support/actors/market';
-import {
-  fillField,
-  openOnlyRequest,
-  REQUEST_CARD_NAME,
-  selectOption,
-} from '../support/app/marketSteps';
+import { openOnlyRequest, REQUEST_CARD_NAME } from '../support/app/marketSteps';
+import { chooseOption, fillField } from '../support/app/screenSteps';
 import { renderApp } from '../support/app/renderApp';
 import { pressButton } from '../support/app/riderSteps';
 import { buildQuoteInput } from '../support/builders/inputs';
@@ -110,7 +106,7 @@ describe('sending a quote', () => {
     const { operator, readQuote } = await createFeedWithRequest({ request });
     await openOnlyRequest(operator);
 
-    await selectOption('With extras');
+    await chooseOption('With extras');
     await fillField(/^Tolls/, '320');
     await fillField('Kilometres included', '450');
     await sendQuote();
@@ -124,7 +120,7 @@ describe('sending a quote', () => {
   test('the draft is back after a restart', async () => {
     const { operator } = await createFeedWithRequest();
     const { adapters } = await openOnlyRequest(operator);
-    await selectOption('₹3,200');
+    await chooseOption('₹3,200');
     await screen.findByDisplayValue('3,200');
 
     await renderApp({ storedItems: adapters.storage.items });
@@ -181,7 +177,7 @@ describe('one plate on two overlapping trips', () => {
     await Promise.all([writeTrip(operator), writeTrip(operator)]);
     await renderApp({ user: operator });
 
-    await selectOption('Trips (2)');
+    await chooseOption('Trips (2)');
 
     expect(await screen.findAllByText('KA 01 AB 1234 is booked at this time')).toHaveLength(2);
   });
@@ -224,7 +220,7 @@ describe('after a response', () => {
     await openOnlyRequest(operator);
 
     await pressButton('Decline');
-    await selectOption(/^The offer is too low/);
+    await chooseOption(/^The offer is too low/);
     await pressButton('Decline request');
 
     await screen.findByText('No open requests');

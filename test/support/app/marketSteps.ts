@@ -16,13 +16,8 @@ export async function openOnlyRequest(operator: Actor) {
 export async function openFromMenu(operator: Actor, itemName: string): Promise<void> {
   await renderApp({ user: operator });
   await pressButton('Menu');
-  await pressButton(itemName);
-}
-
-export async function selectOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function fillField(label: string | RegExp, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
+  // The drawer slides in through an animation that Jest does not run, so it still counts as hidden.
+  fireEvent.press(
+    await screen.findByRole('button', { name: itemName, includeHiddenElements: true }),
+  );
 }

@@ -5,7 +5,7 @@ export async function chooseOption(name: string | RegExp): Promise<void> {
 }
 
 /** Waits until the field shows the text, since the tree renders outside `act`. */
-export async function fillField(label: string, text: string): Promise<void> {
+export async function fillField(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(text));
 }
