@@ -48,7 +48,7 @@ export const carSchema = z.strictObject({
 export type Car = z.output<typeof carSchema>;
 
 export const driverSchema = z.strictObject({
-  name: createRequiredTextSchema("Enter the driver's name"),
+  name: createRequiredTextSchema('Enter the driver’s name'),
   phone: phoneSchema,
 });
 

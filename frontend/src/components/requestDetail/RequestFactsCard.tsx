@@ -8,6 +8,7 @@ import {
   tripTypeLabels,
 } from '@farelane/domain';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { RouteSummary } from '../trips/RouteSummary';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
@@ -23,6 +24,7 @@ interface RequestFactsCardProps {
 }
 
 export function RequestFactsCard({ request }: RequestFactsCardProps) {
+  const factWidth = useIsLargeText() ? '48%' : 'auto';
   const facts = [
     { label: formatDate(request.pickupAt), value: formatTime(request.pickupAt) },
     { label: tripTypeLabels[request.tripType], value: formatDistance(request.distanceKm) },
@@ -35,7 +37,7 @@ export function RequestFactsCard({ request }: RequestFactsCardProps) {
       <Divider />
       <Row gap="xs" justify="space-between" canWrap>
         {facts.map(({ label, value }) => (
-          <Stack key={label} gap="none" accessible>
+          <Stack key={label} gap="none" accessible style={{ width: factWidth }}>
             <Text variant="detail" color="secondaryText">
               {label}
             </Text>

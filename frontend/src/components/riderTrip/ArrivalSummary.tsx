@@ -6,6 +6,7 @@ import {
   type Trip,
 } from '@farelane/domain';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServerNow } from '../../hooks/useServerTime';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { SuccessMark } from '../illustrations/SuccessMark';
@@ -18,6 +19,7 @@ import { Text } from '../ui/Text';
 import { getDriverFirstName } from './tripWording';
 
 export function ArrivalSummary({ trip }: { trip: Trip }) {
+  const isLargeText = useIsLargeText();
   const now = useServerNow(MINUTE_MS);
   const endedAt = trip.endedAt ?? now;
   const finalPlace = trip.tripType === 'round' ? trip.pickup : trip.dropoff;
@@ -34,7 +36,7 @@ export function ArrivalSummary({ trip }: { trip: Trip }) {
       </Stack>
       <Card variant="outlined">
         <Row gap="sm">
-          <CarIllustration carType={trip.vehicle.carType} width={64} />
+          {!isLargeText && <CarIllustration carType={trip.vehicle.carType} width={64} />}
           <Stack gap="none" isFlexible>
             <Text variant="label" numberOfLines={2}>
               {getCompanyName(trip.operator)}
