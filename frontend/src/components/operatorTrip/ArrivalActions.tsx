@@ -11,7 +11,7 @@ export function ArrivalActions({ trip, onEnterCode }: { trip: Trip; onEnterCode:
   return (
     <>
       <ErrorBanner message={arrival.error} />
-      <Row gap="sm" align="stretch">
+      <Row gap="sm" align="stretch" canWrap>
         <Button label="Enter code" variant="neutral" onPress={onEnterCode} />
         <SendButton
           label="I’ve arrived"

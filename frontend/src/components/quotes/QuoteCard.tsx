@@ -10,6 +10,7 @@ import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { opacities, sizes } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { SendButton } from '../data/SendButton';
 import { CarIllustration } from '../illustrations/CarIllustration';
 import { Badge } from '../ui/Badge';
@@ -48,6 +49,7 @@ export const QuoteCard = memo(function QuoteCard({
   onOpenOperator,
 }: QuoteCardProps) {
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { operator, price } = quote;
   const companyName = getCompanyName(operator);
   const isAccepted = quote.status === 'accepted';
@@ -61,11 +63,11 @@ export const QuoteCard = memo(function QuoteCard({
 
   return (
     <Card>
-      <Row gap="sm" align="flex-start">
+      <Row gap="sm" align="flex-start" canWrap={isLargeText}>
         <Touchable
           label={`${companyName}, ${ratingLabel}, ${formatReliability(operator)}. Ratings and reviews`}
           onPress={() => onOpenOperator(quote)}
-          style={styles.operator}
+          style={[styles.operator, isLargeText && styles.fullWidth]}
         >
           <Text variant="bodyStrong" color={textColor} numberOfLines={3}>
             {`${companyName}\u00a0`}
@@ -73,7 +75,7 @@ export const QuoteCard = memo(function QuoteCard({
           </Text>
           <OperatorRating operator={operator} />
         </Touchable>
-        <Stack gap="none" align="flex-end" accessible>
+        <Stack gap="none" align={isLargeText ? 'flex-start' : 'flex-end'} accessible>
           <Text variant="title" color={textColor}>
             {formatAmount(price)}
           </Text>
@@ -143,6 +145,6 @@ function QuoteFacts({ quote, isLost }: { quote: Quote; isLost: boolean }) {
 
 const styles = StyleSheet.create({
   operator: { flex: 1, minHeight: sizes.touchTarget, gap: 2, paddingTop: 5 },
-
+  fullWidth: { minWidth: '100%' },
   dimmed: { opacity: opacities.disabled },
 });
