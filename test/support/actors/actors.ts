@@ -8,7 +8,7 @@ import { sendCommand } from '../../../frontend/src/services/callables';
 import type { FirebaseClient } from '../../../frontend/src/services/firebase';
 import { buildOperatorDetails } from '../builders/inputs';
 import { openClient } from './clients';
-import { patchDocument } from './database';
+import { listDocuments, patchDocument } from './database';
 
 /** A user who acts through the real callables and rules, without a screen. */
 export interface Actor {
@@ -19,6 +19,8 @@ export interface Actor {
     input: CommandInput<Name>,
   ) => Promise<CommandOutput<Name>>;
 }
+
+const riderIds: string[] = [];
 
 /** Has no profile yet. */
 export async function createSignedInUser(): Promise<Actor> {
@@ -34,7 +36,18 @@ export async function createRider({
 } = {}): Promise<Actor> {
   const rider = await createSignedInUser();
   await rider.run('createProfile', { role: 'rider', name, phone });
+  riderIds.push(rider.id);
   return rider;
+}
+
+/** Tests share one database, where leftover requests would fill every later operator's feed. */
+export async function cancelLeftoverRequests(): Promise<void> {
+  for (const riderId of riderIds.splice(0)) {
+    const requests = await listDocuments('requests', { riderId, status: 'open' });
+    await Promise.all(
+      requests.map(({ id }) => patchDocument(`requests/${id}`, { status: 'cancelled' })),
+    );
+  }
 }
 
 type OperatorOptions = Partial<CommandInput<'updateOperatorProfile'>> & { status?: OperatorStatus };

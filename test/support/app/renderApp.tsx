@@ -5,7 +5,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { closeClient, createEmulatorClient, signInAs } from '../../../dev/client/emulatorClient';
 import { App } from '../../../frontend/src/App';
-import type { Actor } from '../actors/actors';
+import { type Actor, cancelLeftoverRequests } from '../actors/actors';
 import { closeClients, getEmulatorPorts } from '../actors/clients';
 import { getShareUrl } from '../emulators/addresses';
 import { createTestAdapters } from './createTestAdapters';
@@ -29,7 +29,10 @@ export async function killApp(): Promise<void> {
 // Tests cut the connection on purpose, and the SDK logs each failed stream.
 setLogLevel('silent');
 
-afterEach(killApp);
+afterEach(async () => {
+  await killApp();
+  await cancelLeftoverRequests();
+});
 afterAll(closeClients);
 
 /** Renders the whole app against the emulators. One app runs at a time; other users are actors. */
