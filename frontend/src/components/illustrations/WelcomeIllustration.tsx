@@ -9,7 +9,8 @@ import { Drawing } from './Drawing';
 import { Logo } from './Logo';
 
 const FORM_HEIGHT = 390;
-const MIN_HEIGHT = 270;
+/** The least height, as a share of the width, that shows the whole car. */
+const MIN_HEIGHT_RATIO = 0.85;
 const WORDMARK_HEIGHT = 52;
 /** The share of the drawing's height above its highest quote bubble. */
 const SKY_RATIO = 0.31;
@@ -23,7 +24,7 @@ export function WelcomeIllustration() {
   const drawingHeight = width / ASPECT_RATIO;
   const height = Math.min(
     drawingHeight + insets.top,
-    Math.max(MIN_HEIGHT + insets.top, windowHeight - FORM_HEIGHT * fontScale),
+    Math.max(width * MIN_HEIGHT_RATIO + insets.top, windowHeight - FORM_HEIGHT * fontScale),
   );
   // A short screen crops the sky first, then the road, so the wordmark never covers a bubble.
   const drawingTop = Math.max(

@@ -1,7 +1,7 @@
 import { formatAmount, type MinorUnits } from '@farelane/domain';
 import { View } from 'react-native';
 
-import { radii, spacing, type TextVariant } from '../../constants/theme';
+import { radii, type TextVariant } from '../../constants/theme';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles } from '../../hooks/useTheme';
 import { Row } from '../ui/Row';
@@ -54,7 +54,7 @@ export function RouteSummary({
       {amount === undefined ? null : (
         <Stack
           align="flex-end"
-          gap={amountVariant === 'section' ? 'sm' : 'xs'}
+          gap={isLargeText || amountVariant === 'section' ? 'sm' : 'xs'}
           style={isLargeText ? styles.amountRow : null}
         >
           <Text variant={amountVariant} isTabular>
@@ -73,12 +73,7 @@ const MARKER_SIZE = 10;
 
 const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start' },
-  amountRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: spacing.md,
-  },
+  amountRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline' },
   rail: { width: MARKER_SIZE, alignItems: 'center', paddingTop: 6 },
   pickup: {
     width: MARKER_SIZE,
