@@ -208,7 +208,9 @@ describe('the fleet', () => {
     await fillField('Driver’s mobile', '09100000055');
     await pressButton('Save driver');
 
-    expect(await screen.findByRole('button', { name: 'ಆಶಾ, +91 91000 00055' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'ಆಶಾ' })).toHaveTextContent(
+      /\+91 91000 00055/,
+    );
   });
 });
 

@@ -17,7 +17,5 @@ export async function openFromMenu(operator: Actor, itemName: string): Promise<v
   await renderApp({ user: operator });
   await pressButton('Menu');
   // The drawer slides in through an animation that Jest does not run, so it still counts as hidden.
-  fireEvent.press(
-    await screen.findByRole('button', { name: itemName, includeHiddenElements: true }),
-  );
+  fireEvent.press(await screen.findByLabelText(itemName, { includeHiddenElements: true }));
 }
