@@ -176,7 +176,7 @@ describe('ending', () => {
 
     await pressButton('End trip');
 
-    expect(await screen.findByText(/^The car is 153 km from Mysore Palace/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The car is 150 km from Mysore Palace/)).toBeOnTheScreen();
     expect((await readTrip(tripId)).status).toBe('inProgress');
   });
 

@@ -13,7 +13,7 @@ import { findIsland, isSeparatedBySea } from './islands';
 import { loadRoadGraph, type RoadNode } from './placeData';
 
 /** Road kilometres per kilometre of graph path; `docs/places.md` describes the fit. */
-const ROAD_NETWORK_FACTOR = 1.05;
+const ROAD_NETWORK_FACTOR = 1.03;
 /** Long routes stray further from the shortest path: 4% more for each 1,000 km. */
 const DETOUR_RATIO_PER_KM = 0.00004;
 const STRAIGHT_LINE_FACTOR = 1.26;
