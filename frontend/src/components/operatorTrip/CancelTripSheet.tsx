@@ -10,8 +10,10 @@ import {
 } from '@farelane/domain';
 import { z } from 'zod';
 
-import { useCommand } from '../../hooks/useAction';
+import { useAction } from '../../hooks/useAction';
 import { useDraftForm } from '../../hooks/useDraftForm';
+import { sendCommand } from '../../services/callables';
+import { waitForPingUpload } from '../../store/pingUploader';
 import { SendSheet } from '../data/SendSheet';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -30,8 +32,12 @@ interface CancelTripSheetProps {
 }
 
 export function CancelTripSheet({ trip, cause, onClose }: CancelTripSheetProps) {
-  const cancelTrip = useCommand('cancelTripAsOperator');
   const isRiderAbsent = cause === 'riderAbsent';
+  const cancelTrip = useAction(async (client, input: CommandInput<'cancelTripAsOperator'>) => {
+    // The server takes the recent pings as proof that the driver waited.
+    if (isRiderAbsent) await waitForPingUpload();
+    return sendCommand(client, 'cancelTripAsOperator', input);
+  });
   const form = useDraftForm({
     draftKey: `cancelTrip:${trip.id}:${cause}`,
     draftSchema,
