@@ -137,7 +137,8 @@ describe('accepting a quote', () => {
     await pressButton('Accept ₹2,500 from Middle Cabs');
     await pressButton('Accept and pay ₹2,500');
 
-    expect(await screen.findByRole('heading', { name: 'Payment' })).toBeOnTheScreen();
+    await screen.findByText('Pay by card');
+    expect(screen.getByRole('heading', { name: 'Payment' })).toBeOnTheScreen();
     await pressButton('Back');
     expect(await screen.findByText('Accepted')).toBeOnTheScreen();
     expect(screen.getAllByText('Lost')).toHaveLength(2);

@@ -97,7 +97,10 @@ describe('withdrawOperatorQuotes', () => {
     await batch.commit();
     await withdrawOperatorQuotes(backend.context, operator.id);
 
-    const withdrawn = await backend.collections.allQuotes.where('status', '==', 'withdrawn').get();
+    const withdrawn = await backend.collections.allQuotes
+      .where('operatorId', '==', operator.id)
+      .where('status', '==', 'withdrawn')
+      .get();
     expect(withdrawn.size).toBe(121);
   });
 

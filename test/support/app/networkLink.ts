@@ -1,17 +1,14 @@
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
 import { LOOPBACK_HOST } from '../../../dev/runner/constants';
-import { createListenSessionTracker } from '../emulators/listenSessions';
 
 /** A TCP relay to one emulator that a test can cut, as airplane mode would. */
 export async function startNetworkLink(targetPort: number, isInitiallyConnected: boolean) {
   const sockets = new Set<Socket>();
-  const sessions = createListenSessionTracker();
   let isConnected = isInitiallyConnected;
 
   const server = createServer((client) => {
     if (!isConnected) return void client.destroy();
-    client.on('data', (chunk) => sessions.recordRequest(chunk.toString()));
     const target = connect(targetPort, LOOPBACK_HOST);
     for (const [socket, peer] of [
       [client, target],
@@ -32,10 +29,9 @@ export async function startNetworkLink(targetPort: number, isInitiallyConnected:
   return {
     port: (server.address() as AddressInfo).port,
     setConnected,
-    async close(): Promise<void> {
+    close(): void {
       setConnected(false);
       server.close();
-      await sessions.endSessions();
     },
   };
 }

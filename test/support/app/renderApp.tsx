@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanup, render } from '@testing-library/react-native';
 import { getReactNativePersistence } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore';
+import { doc, getDocFromServer, setLogLevel } from 'firebase/firestore';
 
 import { closeClient, createEmulatorClient, signInAs } from '../../../dev/client/emulatorClient';
 import { App } from '../../../frontend/src/App';
@@ -52,17 +52,22 @@ export async function renderApp({
     // The stored sign-in is keyed by the app's name, so a restart must reuse it.
     { authPersistence: getReactNativePersistence(adapters.storage), appName: 'appUnderTest' },
   );
+  let isReachable = isServerReachable;
   closeRunningApp = async () => {
+    // The emulator forgets a listener only when told to. Any answer shows that it has been told.
+    if (isReachable) await getDocFromServer(doc(client.firestore, 'denied/read')).catch(() => {});
     await closeClient(client);
-    await Promise.all(links.map((link) => link.close()));
+    links.forEach((link) => link.close());
   };
   if (user) await signInAs(client, user.id);
 
   const addNetworkListener = jest.mocked(NetInfo.addEventListener).mockClear();
   render(<App adapters={adapters} firebase={client} shareBaseUrl={getShareUrl()} />);
 
-  const setServerReachable = (isReachable: boolean) =>
-    links.forEach((link) => link.setConnected(isReachable));
+  function setServerReachable(value: boolean): void {
+    isReachable = value;
+    links.forEach((link) => link.setConnected(value));
+  }
   const reportNetwork = (state) =>
     act(async () => addNetworkListener.mock.calls.forEach(([listener]) => listener(state)));
   return {

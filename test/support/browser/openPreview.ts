@@ -2,7 +2,6 @@ import type { Browser, Page } from 'playwright-core';
 
 import type { Actor } from '../actors/actors';
 import { getPreviewUrl } from '../emulators/addresses';
-import { createListenSessionTracker } from '../emulators/listenSessions';
 
 export interface PreviewOptions {
   /** Starts signed in. */
@@ -28,9 +27,6 @@ export async function openPreview(
 ): Promise<Page> {
   const context = await browser.newContext({ viewport: PHONE_VIEWPORT, deviceScaleFactor: 2 });
   context.setDefaultTimeout(60_000);
-  const sessions = createListenSessionTracker();
-  context.on('request', (request) => sessions.recordRequest(request.url()));
-  context.on('close', () => void sessions.endSessions());
   const page = await context.newPage();
   await page.addInitScript(MATCH_MEDIA_SCRIPT);
   if (user) {

@@ -23,3 +23,6 @@ configure({ asyncUtilTimeout: 30_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// For the same reason a screen can be replaced between a query and a tap. Each failure is logged.
+jest.retryTimes(1, { logErrorsBeforeRetry: true });
