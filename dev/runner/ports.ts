@@ -34,29 +34,43 @@ export function startHttpServer(
   return listenOnPort(server, port, host);
 }
 
+async function isPortFree(port: number, host: string): Promise<boolean> {
+  const server = createServer();
+  try {
+    await listenOnPort(server, port, host);
+  } catch {
+    return false;
+  }
+  await once(server.close(), 'close');
+  return true;
+}
+
+// An emulator binds its port seconds after it was found free. Each process therefore takes ports
+// from a block of its own, below the range from which the system hands them out.
+const FIRST_PORT = 11_000;
+const BLOCK_COUNT = 1000;
+const PORTS_PER_BLOCK = 20;
+let nextPort = FIRST_PORT + (process.pid % BLOCK_COUNT) * PORTS_PER_BLOCK;
+
 /** Returns a distinct free port for each name. */
 export async function findFreePorts<Name extends string>(
   names: readonly Name[],
 ): Promise<Record<Name, number>> {
   const ports = {} as Record<Name, number>;
-  const servers: Server[] = [];
   for (const name of names) {
-    const server = createServer();
-    servers.push(server);
-    ports[name] = await listenOnPort(server, 0, LOOPBACK_HOST);
+    while (!(await isPortFree(nextPort, LOOPBACK_HOST))) nextPort += 1;
+    ports[name] = nextPort;
+    nextPort += 1;
   }
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
   return ports;
 }
 
 export async function assertPortsFree(ports: Record<string, number>, host: string): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
-    const server = createServer();
-    await listenOnPort(server, port, host).catch(() => {
+    if (!(await isPortFree(port, host))) {
       throw new SetupError(
         `Port ${port} (${name}) is in use. Stop the process that \`lsof -i :${port}\` lists, and try again.`,
       );
-    });
-    await once(server.close(), 'close');
+    }
   }
 }
