@@ -6,7 +6,6 @@ import { getFailureMessage } from '../constants/failureMessages';
 import { sendCommand } from '../services/callables';
 import { type Failure, toFailure } from '../services/failures';
 import type { FirebaseClient } from '../services/firebase';
-import { requestConnectionCheck } from '../store/connectionStore';
 import { useBackend } from './useBackend';
 
 export type ActionResult<Output> =
@@ -34,9 +33,7 @@ export function useAction<Input, Output>(
     try {
       return { isOk: true, output: await mutation.mutateAsync(input) };
     } catch (error) {
-      const failure = toFailure(error);
-      if (failure.reason === 'unreachable') requestConnectionCheck();
-      return { isOk: false, failure };
+      return { isOk: false, failure: toFailure(error) };
     } finally {
       pendingResult.current = null;
     }
